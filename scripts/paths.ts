@@ -1,0 +1,5 @@
+import { join } from "node:path";
+
+export const ROOT = join(__dirname, "..");
+export const BUILD_FOLDER = join(ROOT, "build");
+export const METRO_FOLDER = join(BUILD_FOLDER, "metro");
