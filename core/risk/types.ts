@@ -1,6 +1,22 @@
 import type { Area } from "../geo/types";
+import type { Period } from "./period";
 
 export type RiskLevel = 1 | 2 | 3;
+
+/** Levels by precinct name. A precinct with no level is absent. */
+export type RiskLevels = Partial<Record<string, RiskLevel>>;
+
+export interface Precinct {
+  name: string;
+  shape: Area;
+  areaKm2: number;
+}
+
+export interface CrimeFigures {
+  period: Period;
+  /** Contact and property crimes by precinct name. */
+  crimes: Record<string, number>;
+}
 
 export interface RiskZone {
   id: string;
