@@ -9,7 +9,7 @@ import { METRO_FILES, type MetroManifest } from "@/core/metro/files";
 import { publishedLevels } from "@/core/risk/levels";
 import { ROOT } from "../paths";
 import type { OsmExtract } from "./osm";
-import { buildPrecincts } from "./precincts";
+import { buildPrecincts, requireEveryPrecinct } from "./precincts";
 import { buildRoads } from "./roads/buildRoads";
 import { writeWhole } from "./writeWhole";
 
@@ -19,7 +19,7 @@ const VERSION_LENGTH = 12;
 export interface MetroSources {
   osm: OsmExtract;
   coverage: Area;
-  precincts: FeatureCollection<Area, { COMPNT_NM: string }>;
+  precincts: FeatureCollection<Area>;
 }
 
 export interface Recipe {
@@ -53,6 +53,7 @@ function buildFiles(sources: MetroSources, isSample: boolean): Record<string, st
   const { osm, coverage } = sources;
   console.error("  precincts");
   const precincts = buildPrecincts(sources.precincts);
+  if (!isSample) requireEveryPrecinct(precincts);
   console.error("  road graph");
   const roads = buildRoads(osm, precincts, publishedLevels(precincts));
 
