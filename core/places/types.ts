@@ -6,3 +6,28 @@ export interface Place {
   address: string;
   at: LngLat;
 }
+
+/** The index stores a kind as its position in this list. */
+export const PLACE_KINDS = [
+  "suburb",
+  "otherTown",
+  "street",
+  "house",
+  "airport",
+  "transport",
+  "health",
+  "education",
+  "shop",
+  "food",
+  "fuel",
+  "lodging",
+  "outdoors",
+  "police",
+  "other",
+] as const;
+
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export interface FoundPlace extends Place {
+  kind: PlaceKind;
+}

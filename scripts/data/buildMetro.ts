@@ -9,6 +9,7 @@ import { METRO_FILES, type MetroManifest } from "@/core/metro/files";
 import { publishedLevels } from "@/core/risk/levels";
 import { ROOT } from "../paths";
 import type { OsmExtract } from "./osm";
+import { buildPlaces } from "./places/buildPlaces";
 import { buildPrecincts, requireEveryPrecinct } from "./precincts";
 import { buildRoads } from "./roads/buildRoads";
 import { writeWhole } from "./writeWhole";
@@ -56,10 +57,13 @@ function buildFiles(sources: MetroSources, isSample: boolean): Record<string, st
   if (!isSample) requireEveryPrecinct(precincts);
   console.error("  road graph");
   const roads = buildRoads(osm, precincts, publishedLevels(precincts));
+  console.error("  place index");
+  const places = buildPlaces(osm);
 
   const files = {
     [METRO_FILES.precincts]: JSON.stringify(precincts),
     [METRO_FILES.roads]: roads,
+    [METRO_FILES.places]: places,
   };
   const version = hashOf([...Object.values(files), JSON.stringify(coverage)]);
   const manifest: MetroManifest = { version: version.slice(0, VERSION_LENGTH), isSample, coverage };

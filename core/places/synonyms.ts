@@ -1,0 +1,72 @@
+// Each group is one word in English, in short and in Afrikaans.
+
+const STREET_TYPES = [
+  "street st str straat",
+  "road rd weg pad",
+  "way weg",
+  "avenue ave av laan",
+  "drive dr drv rylaan",
+  "crescent cres cr singel",
+  "close cl slot",
+  "lane ln steeg",
+  "boulevard blvd",
+  "circle cir sirkel",
+  "square sq plein",
+  "place pl",
+  "terrace tce",
+];
+
+const OTHERS = [
+  "saint st sint",
+  "mount mt",
+  "mountain mtn berg",
+  "doctor dr",
+  "centre center ctr sentrum",
+  "harbour harbor hawe",
+  "theatre theater teater",
+  "international intl",
+  "airport lughawe",
+  "hospital hospitaal",
+  "clinic kliniek",
+  "pharmacy apteek",
+  "station stn stasie",
+  "police polisie saps",
+  "school skool",
+  "high hoerskool secondary",
+  "primary laerskool",
+  "university universiteit varsity",
+  "library biblioteek",
+  "stadium stadion",
+  "church kerk",
+  "garden gardens tuin tuine",
+  "bay baai",
+  "point pt punt",
+  "river rivier",
+  "valley vallei",
+  "north noord",
+  "south suid",
+  "east oos",
+  "west wes",
+  "first 1st eerste",
+  "second 2nd tweede",
+  "third 3rd derde",
+  "fourth 4th vierde",
+  "fifth 5th vyfde",
+  "sixth 6th sesde",
+  "seventh 7th sewende",
+  "eighth 8th agtste",
+  "ninth 9th negende",
+  "tenth 10th tiende",
+  "eleventh 11th",
+  "twelfth 12th",
+  "two 2",
+  "three 3",
+  "six 6",
+  "twelve 12",
+];
+
+const GROUPS = [...STREET_TYPES, ...OTHERS].map((group) => group.split(" "));
+
+export function synonymsOf(word: string): string[] {
+  return GROUPS.filter((group) => group.includes(word)).flat();
+}

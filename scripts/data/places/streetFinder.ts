@@ -1,0 +1,44 @@
+import { distanceToLineM } from "@/core/geo/measure";
+import { nearestLine } from "@/core/places/pinName";
+import { keywordsOf } from "@/core/places/words";
+import { boundsTree } from "./boundsTree";
+import type { Feature } from "./features";
+import { groupBy, leastBy } from "./lists";
+import type { Street } from "./streets";
+
+export interface StreetFinder {
+  /** The street that the feature's address names, if that runs close by. */
+  addressed(feature: Feature): Street | undefined;
+  nearest(feature: Feature): Street | undefined;
+}
+
+const ADDRESSED_WITHIN_M = 400;
+const BESIDE_STREET_M = 120;
+
+export function createStreetFinder(streets: Street[]): StreetFinder {
+  const lines = streets.flatMap((street) => street.lines.map((points) => ({ street, points })));
+  const tree = boundsTree(lines.map(({ points }) => points));
+  const byStem = groupBy(streets, ({ name }) => stemOf(name));
+  return {
+    addressed: ({ tags, at }) => {
+      const name = tags["addr:street"] ?? "";
+      const awayM = (street: Street): number =>
+        Math.min(...street.lines.map((line) => distanceToLineM(at, line)));
+      const close = (byStem.get(stemOf(name)) ?? []).filter(
+        (street) => awayM(street) <= ADDRESSED_WITHIN_M,
+      );
+      const exact = close.filter((street) => street.name === name);
+      return leastBy(exact.length > 0 ? exact : close, awayM);
+    },
+    nearest: ({ at }) => {
+      const line = nearestLine(tree, (i) => lines[i].points, at, BESIDE_STREET_M);
+      return line === undefined ? undefined : lines[line].street;
+    },
+  };
+}
+
+/** The name less its last word, since addresses often say "Rd" or "Street" for "Road". */
+function stemOf(name: string): string {
+  const words = keywordsOf(name);
+  return words.slice(0, Math.max(1, words.length - 1)).join("");
+}
