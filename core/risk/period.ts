@@ -33,7 +33,12 @@ export function yearEnding(last: Month): Period {
   return { first: last - MONTHS_IN_YEAR + 1, last };
 }
 
-function yearOf(month: Month): number {
+export function monthAt(timeMs: number): Month {
+  const date = new Date(timeMs);
+  return monthOf(date.getUTCFullYear(), date.getUTCMonth() + 1);
+}
+
+export function yearOf(month: Month): number {
   return Math.floor(month / MONTHS_IN_YEAR);
 }
 

@@ -22,8 +22,8 @@ export function importedFigures(statistics: DocumentSnapshot): CrimeFigures | nu
   return imported && PRECINCT_NAMES.every((name) => name in imported.crimes) ? imported : null;
 }
 
-export async function readFiguresInForce(): Promise<CrimeFigures> {
-  return importedFigures(await statisticsRef().get()) ?? PUBLISHED_FIGURES;
+export function figuresInForce(statistics: DocumentSnapshot): CrimeFigures {
+  return importedFigures(statistics) ?? PUBLISHED_FIGURES;
 }
 
 /** Changes whenever the outlines or the figures do. */

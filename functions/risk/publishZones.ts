@@ -1,3 +1,4 @@
+import type { Transaction } from "firebase-admin/firestore";
 import { toDocument } from "@/core/documents";
 import { PUBLISHED_FIGURES } from "@/core/risk/publishedFigures";
 import { toStoredZone } from "@/core/risk/storedZone";
@@ -5,34 +6,40 @@ import type { CrimeFigures } from "@/core/risk/types";
 import { zonesFrom } from "@/core/risk/zones";
 import { collection, firestore } from "../platform/firebase";
 import type { MetroData } from "../platform/metroData";
-import { editionOf, importedFigures, statisticsRef, type Statistics } from "./figures";
+import {
+  editionOf,
+  figuresInForce,
+  importedFigures,
+  statisticsRef,
+  type Statistics,
+} from "./figures";
 
-/**
- * Brings the public zones in step with this deploy's outlines and the figures in force, or with
- * newly imported ones. One transaction changes both what routes use and what maps show.
- */
-export async function publishZones(metro: MetroData, newImport?: CrimeFigures): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const before = await transaction.get(statisticsRef());
-    const imported = newImport ?? importedFigures(before);
-    const figures = imported ?? PUBLISHED_FIGURES;
-    const zones = zonesFrom(metro.json("precincts"), figures);
+/** Changes what routes use and what maps show together. */
+export async function publishZones(
+  transaction: Transaction,
+  metro: MetroData,
+  imported: CrimeFigures | null,
+): Promise<void> {
+  const figures = imported ?? PUBLISHED_FIGURES;
+  const zones = zonesFrom(metro.json("precincts"), figures);
 
-    const published = await transaction.get(collection("riskZones").select());
-    for (const { id, ref } of published.docs) {
-      if (!zones.some((zone) => zone.id === id)) transaction.delete(ref);
-    }
-    for (const zone of zones) {
-      transaction.set(collection("riskZones").doc(zone.id), toDocument(toStoredZone(zone)));
-    }
-    const after: Statistics = { imported, zonesEdition: editionOf(metro, figures) };
-    transaction.set(statisticsRef(), after);
-  });
+  const earlier = await transaction.get(collection("riskZones").select());
+  for (const { id, ref } of earlier.docs) {
+    if (!zones.some((zone) => zone.id === id)) transaction.delete(ref);
+  }
+  for (const zone of zones) {
+    transaction.set(collection("riskZones").doc(zone.id), toDocument(toStoredZone(zone)));
+  }
+  const statistics: Statistics = { imported, zonesEdition: editionOf(metro, figures) };
+  transaction.set(statisticsRef(), statistics);
 }
 
-/** Costs one read, and takes no lock, when nothing has changed. */
+/** Fills an empty database, and follows a deploy. Otherwise it costs one read and takes no lock. */
 export async function publishZonesIfStale(metro: MetroData): Promise<void> {
   const statistics = await statisticsRef().get();
-  const edition = editionOf(metro, importedFigures(statistics) ?? PUBLISHED_FIGURES);
-  if (statistics.get("zonesEdition") !== edition) await publishZones(metro);
+  if (statistics.get("zonesEdition") === editionOf(metro, figuresInForce(statistics))) return;
+  await firestore.runTransaction(async (transaction) => {
+    const imported = importedFigures(await transaction.get(statisticsRef()));
+    await publishZones(transaction, metro, imported);
+  });
 }
