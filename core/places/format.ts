@@ -48,6 +48,9 @@ export const PLACES_FORMAT = {
 
 export type PlaceArrays = PackedArrays<typeof PLACES_FORMAT>;
 
+/** Begins a word made of a name's initials, which keeps "ca" from being the start of "CAS". */
+export const INITIALS_MARK = "...";
+
 export const POINT_UNITS_PER_DEGREE = 100_000;
 
 /** Prominences, worths and shares are stored as whole percentages. */

@@ -12,6 +12,8 @@ export interface LabelMatch {
 /** A letter or two can match most of the index, so only this many of the most prominent count. */
 const MAX_LABELS = 2500;
 const OUT_OF_ORDER_FACTOR = 0.75;
+/** A word may go unmatched only when the others fit well. */
+const FIT_TO_MISS_A_WORD = 0.9;
 
 /** The labels that have a word for all but `missable` of the typed words. */
 export function matchLabels(
@@ -22,10 +24,11 @@ export function matchLabels(
   const counts = countMatchedWords(arrays, typed);
   const matches: LabelMatch[] = [];
   const needed = typed.length - missable;
+  const leastFit = missable > 0 ? (FIT_TO_MISS_A_WORD * needed) / typed.length : 0;
   let label = counts.indexOf(needed);
   while (label !== -1 && matches.length < MAX_LABELS) {
     const match = matchLabel(arrays, label, typed);
-    if (match.completeness > 0) matches.push(match);
+    if (match.completeness > 0 && match.fit >= leastFit) matches.push(match);
     label = counts.indexOf(needed, label + 1);
   }
   return matches;

@@ -14,16 +14,18 @@ export interface Reading {
 
 const MAX_WORDS = 10;
 const MAX_RESPACINGS = 4;
-const SHORTEST_SPLIT_PREFIX = 3;
+const SHORTEST_FIRST_HALF = 2;
+const SHORTEST_KNOWN_WORD_TO_SPLIT = 6;
 
-/** What ends a pasted address or a spoken question, and says nothing of which place is meant. */
+// Parts of a pasted address or a question that say nothing of which place is meant.
+const NEEDLESS_START = /^(corner|cnr|nearest|closest) /;
 const NEEDLESS_ENDING = new RegExp(
   `( (${METRO.name.toLowerCase()}|western cape|south africa|\\d{4}|near me|nearby))+$`,
 );
 
 export function readingsOf(query: string, vocabulary: Vocabulary): Reading[] {
   const typed = wordsOf(query).join(" ");
-  const phrases = new Set([typed, typed.replace(NEEDLESS_ENDING, "")]);
+  const phrases = new Set([typed, typed.replace(NEEDLESS_START, "").replace(NEEDLESS_ENDING, "")]);
   return [...phrases]
     .flatMap(withoutFillers)
     .flatMap((words) => [{ words }, ...asAddress(words)])
@@ -69,10 +71,13 @@ function respacings(reading: Reading, vocabulary: Vocabulary): Reading[] {
 
 function halvesOf(word: string, vocabulary: Vocabulary): string[][] {
   const isKnown = (half: string): boolean => vocabulary.has(half) || synonymsOf(half).length > 0;
+  const isUnknown = !vocabulary.hasPrefix(word);
+  if (!isUnknown && word.length < SHORTEST_KNOWN_WORD_TO_SPLIT) return [];
+
   const halves: string[][] = [];
-  for (let cut = word.length - 1; cut >= 2; cut--) {
+  for (let cut = word.length - 1; cut >= SHORTEST_FIRST_HALF; cut--) {
     const [first, second] = [word.slice(0, cut), word.slice(cut)];
-    const mayBeUnfinished = cut >= SHORTEST_SPLIT_PREFIX && vocabulary.hasPrefix(second);
+    const mayBeUnfinished = isUnknown && vocabulary.hasPrefix(second);
     if (isKnown(first) && (isKnown(second) || mayBeUnfinished)) halves.push([first, second]);
   }
   return halves;

@@ -5,20 +5,20 @@ import { PERCENT, pointAt, textAt, type PlaceArrays } from "./format";
 import { houseNumberCode, houseNumberText } from "./houseNumbers";
 import { matchLabels, type LabelMatch } from "./labelMatching";
 import { readingsOf, type Reading } from "./readings";
+import { isSamePlace } from "./samePlace";
 import { PLACE_KINDS, type FoundPlace } from "./types";
 import type { Vocabulary, WordMatches } from "./vocabulary";
-import { nameKey } from "./words";
 
 const MAX_RESULTS = 10;
 
 /** What each quality adds to a result's score at its fullest. */
 const POINTS = {
   fit: 50,
-  completeness: 16,
+  completeness: 18,
   prominence: 24,
   nearness: 12,
   knownHouse: 8,
-  respaced: -3,
+  respaced: -2,
 };
 /** A result this far behind the best one is noise. */
 const MAX_POINTS_BEHIND = 24;
@@ -88,14 +88,13 @@ function bestOf(arrays: PlaceArrays, hits: Hit[]): FoundPlace[] {
     .filter(({ score }) => score >= topScore - MAX_POINTS_BEHIND)
     .sort((a, b) => b.score - a.score);
 
-  const results = new Map<string, FoundPlace>();
+  const results: FoundPlace[] = [];
   for (const hit of ranked) {
     const found = describe(arrays, hit);
-    const key = `${nameKey(found.name)} ${nameKey(found.address)}`;
-    if (!results.has(key)) results.set(key, found);
-    if (results.size === MAX_RESULTS) break;
+    if (!results.some((earlier) => isSamePlace(earlier, found))) results.push(found);
+    if (results.length === MAX_RESULTS) break;
   }
-  return [...results.values()];
+  return results;
 }
 
 function describe(arrays: PlaceArrays, { place, house }: Hit): FoundPlace {

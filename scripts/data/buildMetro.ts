@@ -58,7 +58,7 @@ function buildFiles(sources: MetroSources, isSample: boolean): Record<string, st
   console.error("  road graph");
   const roads = buildRoads(osm, precincts, publishedLevels(precincts));
   console.error("  place index");
-  const places = buildPlaces(osm);
+  const places = buildPlaces(osm, coverage);
 
   const files = {
     [METRO_FILES.precincts]: JSON.stringify(precincts),

@@ -1,4 +1,3 @@
-import { keywordsOf } from "@/core/places/words";
 import type { Feature } from "./features";
 import { NICKNAMES } from "./localKnowledge";
 
@@ -15,7 +14,6 @@ const NAME_TAGS = [
   "brand",
 ];
 const BRACKETS = /\s*\((.*)\)/;
-const FEWEST_INITIALS = 3;
 
 export function aliasesOf({ name, tags }: Feature): string[] {
   const tagged = [name, ...NAME_TAGS.flatMap((tag) => tags[tag]?.split(";") ?? [])];
@@ -27,12 +25,6 @@ export function aliasesOf({ name, tags }: Feature): string[] {
     ...(standsAlone ? [bracketed, withoutBrackets(name)] : []),
     ...tagged.flatMap((alias) => NICKNAMES.get(alias) ?? []),
   ];
-}
-
-/** "UCT" for the University of Cape Town. */
-export function initialsOf(name: string): string[] {
-  const initials = keywordsOf(withoutBrackets(name)).map((word) => word[0]);
-  return initials.length >= FEWEST_INITIALS ? [initials.join("")] : [];
 }
 
 export function withoutBrackets(name: string): string {

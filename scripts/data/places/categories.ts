@@ -68,7 +68,7 @@ const CATEGORIES: [tags: string, kind: PlaceKind, prominence: number, terms?: st
   ["amenity tourism office historic", "other", 0.18],
 ];
 
-const UNSORTED: Category = { kind: "other", prominence: 0.1, terms: [] };
+const UNSORTED: Category = { kind: "other", prominence: 0.02, terms: [] };
 
 /** These have names, but nobody drives to them. */
 const NO_DESTINATIONS = `

@@ -10,11 +10,19 @@ export interface Whereabouts {
   nearby: string[];
 }
 
+export interface House {
+  number: string;
+  at: LngLat;
+}
+
 /** A place on its way into the index. */
 export interface Entry extends FoundPlace, Whereabouts {
   aliases: string[];
+  /** What its sort of place is called, such as "Petrol Station". */
+  terms?: string[];
+  goesByInitials?: boolean;
   /** From 0 to 1. */
   prominence: number;
-  houses?: { number: string; at: LngLat }[];
+  houses?: House[];
   lines?: LngLat[][];
 }

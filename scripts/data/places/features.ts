@@ -1,6 +1,7 @@
 import { boundsOf, centreOf } from "@/core/geo/bounds";
-import type { LngLat } from "@/core/geo/types";
+import type { Bounds, LngLat } from "@/core/geo/types";
 import type { OsmExtract, OsmWay, Tags } from "../osm";
+import { clusters, leastBy } from "./lists";
 
 /** A node, way or relation with its geometry looked up. */
 export interface Feature {
@@ -8,6 +9,7 @@ export interface Feature {
   /** Empty when it has none. */
   name: string;
   at: LngLat;
+  bounds: Bounds;
   /** A way's line, or the pieces of a relation's outline. A node has none. */
   lines: LngLat[][];
 }
@@ -20,7 +22,7 @@ export function featuresOf({ positions, taggedNodes, ways, relations }: OsmExtra
     const lines = members
       .map(({ nodeIds }) => nodeIds.map((id) => positions.get(id)).filter((at) => at !== undefined))
       .filter((line) => line.length > 1);
-    return lines.length > 0 ? [toFeature(tags, centreOf(boundsOf(lines.flat())), lines)] : [];
+    return lines.length > 0 ? [fromLines(tags, lines)] : [];
   };
 
   return [
@@ -38,6 +40,36 @@ export function featuresOf({ positions, taggedNodes, ways, relations }: OsmExtra
   ];
 }
 
-export function toFeature(tags: Tags, at: LngLat, lines: LngLat[][] = []): Feature {
-  return { tags, name: (tags.name ?? tags.brand ?? "").trim(), at, lines };
+export function toFeature(tags: Tags, at: LngLat): Feature {
+  return {
+    tags,
+    name: (tags.name ?? tags.brand ?? "").trim(),
+    at,
+    bounds: [...at, ...at],
+    lines: [],
+  };
+}
+
+/** A university with far-flung campuses lies at the largest, and not midway between them. */
+function fromLines(tags: Tags, lines: LngLat[][]): Feature {
+  const parts = clusters(lines.map(boundsOf), overlap).map(boundsAroundAll);
+  const bounds = leastBy(parts, (part) => -sizeOf(part));
+  return { ...toFeature(tags, centreOf(bounds)), bounds, lines };
+}
+
+function boundsAroundAll(all: Bounds[]): Bounds {
+  return all.reduce((a, b) => [
+    Math.min(a[0], b[0]),
+    Math.min(a[1], b[1]),
+    Math.max(a[2], b[2]),
+    Math.max(a[3], b[3]),
+  ]);
+}
+
+export function overlap(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+export function sizeOf([west, south, east, north]: Bounds): number {
+  return (east - west) * (north - south);
 }

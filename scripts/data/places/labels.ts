@@ -1,46 +1,67 @@
+import { INITIALS_MARK } from "@/core/places/format";
 import { keywordsOf } from "@/core/places/words";
+import { withoutBrackets } from "./aliases";
 import type { Entry } from "./entry";
 import { groupBy, sumBy } from "./lists";
 
 /** core/places/format.ts says what labels, worths and shares are. */
-export interface Label {
+interface Label {
   place: number;
   words: { word: string; worth: number; share: number }[];
 }
 
-const WORTH = { name: 1, alias: 0.96, context: 0.92, nearby: 0.7 };
+interface Name {
+  words: string[];
+  worth: number;
+}
+
+const WORTH = { name: 1, alias: 0.96, context: 0.92, term: 0.9, nearby: 0.7 };
 const FIRST_WORD_WEIGHT = 1.5;
+const FEWEST_INITIALS = 3;
 
 export function buildLabels(entries: Entry[]): Label[] {
-  const uses = groupBy(
-    entries.flatMap(({ name }) => keywordsOf(name)),
-    (word) => word,
-  );
+  const everyWord = entries.flatMap(({ name }) => keywordsOf(name));
+  const uses = groupBy(everyWord, (word) => word);
   // "Cavendish" is most of "Cavendish Square", because squares are many.
   const rarityOf = (word: string): number =>
     Math.log(1 + entries.length / (uses.get(word)?.length ?? 1));
 
   return entries.flatMap((entry, place) => {
-    const names = [...new Set([entry.name, ...entry.aliases])].map(keywordsOf);
-    const distinct = new Map(names.map((words) => [words.join(" "), words]));
-    return [...distinct.values()].map((name, i) => {
-      const weights = name.map((word, at) => rarityOf(word) * (at === 0 ? FIRST_WORD_WEIGHT : 1));
+    const around = wordsAround(entry);
+    return namesOf(entry).map(({ words, worth }) => {
+      const weights = words.map((word, i) => rarityOf(word) * (i === 0 ? FIRST_WORD_WEIGHT : 1));
       const total = sumBy(weights, (weight) => weight);
-      const worth = i === 0 ? WORTH.name : WORTH.alias;
-      const own = name.map((word, at) => ({ word, worth, share: weights[at] / total }));
-      return { place, words: [...own, ...wordsAround(name, entry)] };
+      const own = words.map((word, i) => ({ word, worth, share: weights[i] / total }));
+      return { place, words: [...own, ...around.filter(({ word }) => !words.includes(word))] };
     });
   });
 }
 
-function wordsAround(name: string[], entry: Entry): Label["words"] {
-  const worths = new Map([
-    ...keywordsOf(entry.nearby.join(" ")).map((word) => [word, WORTH.nearby] as const),
-    ...keywordsOf([entry.name, ...entry.context].join(" ")).map(
-      (word) => [word, WORTH.context] as const,
-    ),
-  ]);
-  return [...worths]
-    .filter(([word]) => !name.includes(word))
-    .map(([word, worth]) => ({ word, worth, share: 0 }));
+function namesOf({ name, aliases, terms = [], goesByInitials }: Entry): Name[] {
+  const namesWorth = (texts: string[], worth: number): Name[] =>
+    [...new Set(texts)].map((text) => ({ words: keywordsOf(text), worth }));
+  const names = [
+    ...namesWorth([name], WORTH.name),
+    ...namesWorth(aliases, WORTH.alias),
+    ...namesWorth(terms, WORTH.term),
+    ...(goesByInitials ? initialsOf(name) : []),
+  ];
+  return [...groupBy(names, ({ words }) => words.join(" ")).values()].map(([first]) => first);
+}
+
+/** "UCT" for the University of Cape Town. */
+function initialsOf(name: string): Name[] {
+  const letters = keywordsOf(withoutBrackets(name)).map((word) => word[0]);
+  if (letters.length < FEWEST_INITIALS) return [];
+  return [{ words: [INITIALS_MARK + letters.join("")], worth: WORTH.alias }];
+}
+
+function wordsAround({ name, context, nearby }: Entry): Label["words"] {
+  const wordsIn = (texts: string[]): string[] => [...new Set(texts)].flatMap(keywordsOf);
+  const close = wordsIn([name, ...context]);
+  return [...new Set([...close, ...wordsIn(nearby)])].map((word) => ({
+    word,
+    worth: close.includes(word) ? WORTH.context : WORTH.nearby,
+    share: 0,
+  }));
 }

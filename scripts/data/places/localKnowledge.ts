@@ -3,25 +3,32 @@ import type { LngLat } from "@/core/geo/types";
 // What the map's own data lacks. Positions in the metro: © OpenStreetMap contributors.
 
 /** Where a driver should arrive at a famous place whose centre is a runway, a summit or a lawn. */
-export const ENTRANCES = new Map<string, LngLat>([
-  ["Cape Town International Airport", [18.59646, -33.96948]],
-  ["V&A Waterfront", [18.4194, -33.9046]],
-  ["University of Cape Town", [18.4622, -33.9577]],
-  ["Kirstenbosch Botanical Gardens", [18.4349, -33.9897]],
-  ["Table Mountain Aerial Cableway", [18.4029, -33.9479]],
-  ["Table Mountain National Park", [18.4029, -33.9479]],
-  ["Lion's Head", [18.3949, -33.9367]],
-  ["Cape Point", [18.484, -34.3508]],
-  ["Muizenberg Beach", [18.4706, -34.108]],
-]);
+export const ENTRANCES: [name: string, address: string, at: LngLat][] = [
+  ["Cape Town International Airport", "Terminal drop-off", [18.59646, -33.96948]],
+  ["City Centre", "Cape Town", [18.4225, -33.9222]],
+  ["V&A Waterfront", "Breakwater Boulevard", [18.4194, -33.9046]],
+  ["University of Cape Town", "Upper Campus, Rondebosch", [18.4622, -33.9577]],
+  ["Groote Schuur Hospital", "Anzio Road, Observatory", [18.4634, -33.9418]],
+  ["Kirstenbosch Botanical Gardens", "Rhodes Drive, Newlands", [18.4349, -33.9897]],
+  ["Table Mountain Aerial Cableway", "Tafelberg Road", [18.4029, -33.9479]],
+  ["Table Mountain National Park", "Kloof Nek", [18.3951, -33.9402]],
+  ["Lion's Head", "Signal Hill Road", [18.3949, -33.9367]],
+  ["Castle of Good Hope", "Castle Street, City Centre", [18.4267, -33.9251]],
+  ["Parliament of South Africa", "Plein Street, City Centre", [18.4199, -33.9273]],
+  ["Muizenberg Beach", "Beach Road, Muizenberg", [18.4706, -34.108]],
+  ["Boulders Beach", "Simon's Town", [18.4534, -34.1982]],
+  ["Cape Point", "Cape Point Road", [18.484, -34.3508]],
+];
 
 /** What people say, by the name on the map. */
 export const NICKNAMES = new Map<string, string[]>([
   ["Cape Town International Airport", ["CPT", "Cape Town Airport"]],
   ["City Centre", ["Cape Town", "Kaapstad", "CBD", "Town", "City Bowl", "Cape Town CBD"]],
-  ["V&A Waterfront", ["Waterfront", "Victoria and Alfred Waterfront", "VA Waterfront", "VnA"]],
-  ["Table Mountain Aerial Cableway", ["Table Mountain", "Cable Car"]],
+  ["V&A Waterfront", ["Waterfront", "Victoria and Alfred Waterfront", "VnA Waterfront"]],
+  ["Table Mountain Aerial Cableway", ["Table Mountain", "Tafelberg", "Cable Car"]],
   ["Muizenberg Beach", ["Surfers Corner"]],
+  ["Parliament of South Africa", ["Parliament"]],
+  ["Fish Hoek", ["Vishoek"]],
   ["Observatory", ["Obs"]],
   ["Gugulethu", ["Gugs"]],
   ["Pick n Pay", ["PnP", "PicknPay"]],
@@ -47,17 +54,20 @@ export const SPELLINGS = new Map([
   ["Deuvil's Peak Estate", "Devil's Peak Estate"],
 ]);
 
-/** Suburbs that the map leaves out, or gives no heart. */
-export const MISSING_SUBURBS = new Map<string, LngLat>([
+/** Well-known suburbs that the map leaves out, gives no heart, or takes for obscure ones. */
+export const MISSING_SUBURBS: [name: string, at: LngLat][] = [
   ["Big Bay", [18.4595, -33.7917]],
   ["Camps Bay", [18.3785, -33.9515]],
   ["Fish Hoek", [18.4285, -34.1365]],
+  ["Gordon's Bay", [18.869, -34.158]],
   ["Kalk Bay", [18.4493, -34.1264]],
+  ["Kommetjie", [18.3275, -34.1405]],
+  ["Philippi", [18.594, -34.008]],
   ["Samora Machel", [18.578, -34.018]],
   ["Scarborough", [18.3755, -34.1985]],
   ["St James", [18.4585, -34.1183]],
   ["Strandfontein", [18.5545, -34.073]],
-]);
+];
 
 /** Found so that choosing one explains the app's coverage. Positions are approximate. */
 export const OTHER_TOWNS: [name: string, province: string, at: LngLat][] = [

@@ -1,66 +1,60 @@
-import { boundsAround } from "@/core/geo/bounds";
-import { distanceM, rulerAt } from "@/core/geo/measure";
+import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import { METRO } from "@/core/metro/metro";
 import { withoutBrackets } from "./aliases";
 import { boundsTree } from "./boundsTree";
 import type { Whereabouts } from "./entry";
-import { leastBy } from "./lists";
+import { sizeOf } from "./features";
 import { suburbContains, type Suburb } from "./suburbs";
 
 export type Locator = (at: LngLat) => Whereabouts;
 
-const TOWN_REACH_M = 6000;
-const TOWN_IN_ADDRESS_M = 3000;
-const NEIGHBOUR_REACH_M = 2500;
-const MAX_NEIGHBOURS = 4;
-const MAX_TOWNS = 2;
+const FURTHEST_ADDRESS_M = 6000;
+const TOWN_REACH_M = 4500;
+const SUBURB_REACH_M = 2500;
+const TOWN_IN_ADDRESS_M = 2000;
 
 export function createLocator(suburbs: Suburb[]): Locator {
-  const tree = boundsTree(suburbs.map(({ at }) => [at]));
+  const withStanding = (standing: Suburb["standing"]): Suburb[] =>
+    suburbs.filter((suburb) => suburb.standing === standing);
+  const homeOf = homeFinder(suburbs.filter(({ standing }) => standing !== "minor"));
+  const neighboursOf = nearestFinder(suburbs, 3, SUBURB_REACH_M);
+  const notablesOf = nearestFinder(withStanding("notable"), 3, SUBURB_REACH_M);
+  const townsOf = nearestFinder(withStanding("town"), 2, TOWN_REACH_M);
+  const closeTownOf = nearestFinder(withStanding("town"), 1, TOWN_IN_ADDRESS_M);
+
   return (at) => {
-    const ruler = rulerAt(at[1]);
-    const around = tree
-      .search(...boundsAround(at, TOWN_REACH_M))
-      .map((i) => ({ suburb: suburbs[i], awayM: ruler.distance(at, suburbs[i].at) }))
-      .sort((a, b) => a.awayM - b.awayM)
-      .map(({ suburb }) => suburb);
-    return whereabouts(at, around);
+    const home = homeOf(at);
+    if (!home) return { address: `Near ${METRO.name}`, context: [], nearby: [] };
+    // Few know Audas Estate until they hear that it is in Somerset West.
+    const isObscure = home.standing === "ordinary" && home.outline.length === 0;
+    const parts = isObscure ? [home, ...closeTownOf(home.at)] : [home];
+    return {
+      address: parts.map(({ name }) => withoutBrackets(name)).join(", "),
+      context: parts.flatMap(({ aliases }) => aliases),
+      nearby: [...neighboursOf(at), ...notablesOf(at), ...townsOf(at)].map(({ name }) => name),
+    };
   };
 }
 
-function whereabouts(at: LngLat, nearestFirst: Suburb[]): Whereabouts {
-  const home = homeSuburb(at, nearestFirst);
-  if (!home) return { address: METRO.name, context: [], nearby: [] };
-
-  const towns = nearestFirst.filter(({ isTown }) => isTown).slice(0, MAX_TOWNS);
-  const neighbours = nearestFirst
-    .slice(0, MAX_NEIGHBOURS)
-    .filter((suburb) => distanceM(at, suburb.at) <= NEIGHBOUR_REACH_M);
-  // Few know Audas Estate until they hear that it is in Somerset West.
-  const isObscure = !home.isTown && !home.isNotable && home.outline.length === 0;
-  const town = towns.find((each) => isObscure && distanceM(home.at, each.at) <= TOWN_IN_ADDRESS_M);
-  const parts = town ? [home, town] : [home];
-  return {
-    address: parts.map(({ name }) => withoutBrackets(name)).join(", "),
-    context: parts.flatMap(({ aliases }) => aliases),
-    nearby: [...neighbours, ...towns].map(({ name }) => name),
-  };
+/** The smallest outline around a point, else the nearest suburb that is mapped without one. */
+function homeFinder(suburbs: Suburb[]): (at: LngLat) => Suburb | undefined {
+  const outlined = suburbs
+    .filter(({ outline, standing }) => outline.length > 0 && standing !== "town")
+    .sort((a, b) => sizeOf(a.bounds) - sizeOf(b.bounds));
+  const outlineAround = (at: LngLat): Suburb | undefined =>
+    outlined.find((suburb) => suburbContains(suburb, at));
+  const others = suburbs.filter((each) => !outlined.includes(each) && !outlineAround(each.at));
+  const nearestOther = nearestFinder(others, 1, SUBURB_REACH_M);
+  const nearestOfAll = nearestFinder([...outlined, ...others], 1, FURTHEST_ADDRESS_M);
+  return (at) => outlineAround(at) ?? nearestOther(at)[0] ?? nearestOfAll(at)[0];
 }
 
-/** The smallest outline around the point, else the nearest suburb that may reach it. */
-function homeSuburb(at: LngLat, nearestFirst: Suburb[]): Suburb | undefined {
-  const major = nearestFirst.filter(({ isMinor }) => !isMinor);
-  const containing = major.filter((suburb) => !suburb.isTown && suburbContains(suburb, at));
-  if (containing.length > 0) {
-    return leastBy(
-      containing,
-      ({ bounds: [west, south, east, north] }) => (east - west) * (north - south),
-    );
-  }
-  const mayReach = (suburb: Suburb): boolean =>
-    suburb.outline.length > 0
-      ? suburbContains(suburb, at)
-      : distanceM(at, suburb.at) <= NEIGHBOUR_REACH_M;
-  return major.find(mayReach) ?? major[0];
+function nearestFinder(suburbs: Suburb[], most: number, reachM: number): (at: LngLat) => Suburb[] {
+  const tree = boundsTree(suburbs.map(({ at }) => [at]));
+  return (at) =>
+    tree
+      .neighbors(...at, most)
+      .map((i) => suburbs[i])
+      .filter((suburb) => distanceM(at, suburb.at) <= reachM);
 }

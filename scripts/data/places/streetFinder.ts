@@ -9,14 +9,17 @@ import type { Street } from "./streets";
 export interface StreetFinder {
   /** The street that the feature's address names, if that runs close by. */
   addressed(feature: Feature): Street | undefined;
-  nearest(feature: Feature): Street | undefined;
+  beside(feature: Feature): Street | undefined;
 }
 
 const ADDRESSED_WITHIN_M = 400;
 const BESIDE_STREET_M = 120;
+const CLASSES_WITHOUT_ADDRESSES = ["motorway", "service"];
 
 export function createStreetFinder(streets: Street[]): StreetFinder {
-  const lines = streets.flatMap((street) => street.lines.map((points) => ({ street, points })));
+  const lines = streets
+    .filter(({ roadClass }) => !CLASSES_WITHOUT_ADDRESSES.includes(roadClass))
+    .flatMap((street) => street.lines.map((points) => ({ street, points })));
   const tree = boundsTree(lines.map(({ points }) => points));
   const byStem = groupBy(streets, ({ name }) => stemOf(name));
   return {
@@ -30,7 +33,7 @@ export function createStreetFinder(streets: Street[]): StreetFinder {
       const exact = close.filter((street) => street.name === name);
       return leastBy(exact.length > 0 ? exact : close, awayM);
     },
-    nearest: ({ at }) => {
+    beside: ({ at }) => {
       const line = nearestLine(tree, (i) => lines[i].points, at, BESIDE_STREET_M);
       return line === undefined ? undefined : lines[line].street;
     },

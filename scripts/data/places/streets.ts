@@ -1,14 +1,18 @@
-import { boundsOf, growBounds } from "@/core/geo/bounds";
+import { growBounds } from "@/core/geo/bounds";
 import { distanceM, rulerAt } from "@/core/geo/measure";
 import type { Bounds, LngLat } from "@/core/geo/types";
 import { nameKey } from "@/core/places/words";
 import { aliasesOf } from "./aliases";
-import type { Entry, Whereabouts } from "./entry";
-import type { Feature } from "./features";
+import type { Entry, House, Whereabouts } from "./entry";
+import { overlap, type Feature } from "./features";
 import { clusters, groupBy, leastBy, sumBy } from "./lists";
 import type { Locator } from "./locator";
 
-export type Street = Required<Entry>;
+export interface Street extends Entry {
+  lines: LngLat[][];
+  houses: House[];
+  roadClass: string;
+}
 
 /** One mapped way of a street. */
 interface Piece {
@@ -35,22 +39,26 @@ const LONG_STREET = { lengthM: 3000, prominence: 0.08 };
 const HALF_GAP_M = 150;
 const OWN_ENTRY_M = 500;
 
-export function isStreet({ tags, lines }: Feature): boolean {
+function isStreet({ tags, lines }: Feature): boolean {
   const isRoad = lines.length === 1 && PROMINENCE_BY_CLASS[tags.highway ?? ""] !== undefined;
   return isRoad && Boolean(tags.name ?? tags.ref);
 }
 
 /** One entry for each street, or for each suburb that a long street runs through. */
 export function buildStreets(features: Feature[], locate: Locator): Street[] {
-  const pieces = features.map((feature) => toPiece(feature, locate));
+  const pieces = features.filter(isStreet).map((feature) => toPiece(feature, locate));
   return [...groupBy(pieces, ({ feature }) => nameKey(streetName(feature))).values()]
     .flatMap((namesakes) => clusters(namesakes, (a, b) => overlap(a.reach, b.reach)))
     .flatMap(splitBySuburb)
     .map(toStreet);
 }
 
-function streetName({ name, tags }: Feature): string {
-  return name || (tags.ref ?? "").split(";")[0];
+function refsOf({ tags }: Feature): string[] {
+  return tags.ref?.split(";") ?? [];
+}
+
+function streetName(feature: Feature): string {
+  return feature.name || refsOf(feature)[0];
 }
 
 function toPiece(feature: Feature, locate: Locator): Piece {
@@ -58,12 +66,8 @@ function toPiece(feature: Feature, locate: Locator): Piece {
   const ruler = rulerAt(feature.at[1]);
   const lengthM = ruler.lineDistance(line);
   const middle = ruler.along(line, lengthM / 2);
-  const reach = growBounds(boundsOf(line), HALF_GAP_M);
+  const reach = growBounds(feature.bounds, HALF_GAP_M);
   return { feature, middle, lengthM, reach, whereabouts: locate(middle) };
-}
-
-function overlap(a: Bounds, b: Bounds): boolean {
-  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
 /** A suburb's part of a street, and the short ends that run on from it into other suburbs. */
@@ -99,18 +103,21 @@ function middleOf(pieces: Piece[]): LngLat {
 function toStreet({ own, ends }: Section): Street {
   const { feature, whereabouts } = leastBy(own, ({ lengthM }) => -lengthM);
   const features = [...own, ...ends].map((piece) => piece.feature);
-  const refs = features.flatMap(({ tags }) => tags.ref?.split(";") ?? []);
+  const refs = features.flatMap(refsOf);
+  const [ref] = refsOf(feature);
+  const roadClass = feature.tags.highway ?? "";
   const longness = Math.min(1, lengthOf(own) / LONG_STREET.lengthM);
   return {
-    ...whereabouts,
+    address: feature.name && ref ? `${whereabouts.address} (${ref})` : whereabouts.address,
+    nearby: own.flatMap((piece) => piece.whereabouts.nearby),
     context: [...whereabouts.context, ...ends.map((end) => end.whereabouts.address), ...refs],
     name: streetName(feature),
     aliases: [...features.flatMap(aliasesOf), ...refs],
     at: middleOf(own),
     kind: "street",
-    prominence:
-      (PROMINENCE_BY_CLASS[feature.tags.highway ?? ""] ?? 0) + LONG_STREET.prominence * longness,
+    prominence: (PROMINENCE_BY_CLASS[roadClass] ?? 0) + LONG_STREET.prominence * longness,
     lines: features.flatMap(({ lines }) => lines),
     houses: [],
+    roadClass,
   };
 }
