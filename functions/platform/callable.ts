@@ -44,7 +44,9 @@ export function callable<Request, Reply, Caller>(
       return await handle(parseRequest(endpoint.request, call.data), caller, call);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      throw new HttpsError(ERROR_CODES[error.reason], error.message, { reason: error.reason });
+      // The client SDK adds the HTTP status to an error's message, so the details repeat it.
+      const { reason, message } = error;
+      throw new HttpsError(ERROR_CODES[reason], message, { reason, message });
     }
   });
   return { [endpoint.name]: deployable };
