@@ -25,6 +25,11 @@ export interface PlanInput {
 export interface Planner {
   /** Throws a `Refusal` when there is no route to give. */
   plan(input: PlanInput): Plan;
+  /**
+   * Restores full speed when the risk levels are not those that the graph was built with, and
+   * changes no route. It takes a server a second or two; a phone does without it.
+   */
+  tune(): void;
 }
 
 export interface Plan {

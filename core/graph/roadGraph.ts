@@ -1,0 +1,99 @@
+import Flatbush from "flatbush";
+import type { Bounds, LngLat } from "../geo/types";
+import { unpackArrays, unpackJson } from "../packedArrays";
+import {
+  EDGE_FLAG,
+  EDGES_PER_BOX,
+  GRAPH_FORMAT,
+  ROAD_CLASS,
+  UNITS_PER_DEGREE,
+  type GraphArrays,
+  type GraphTables,
+  type RoadLabel,
+} from "./format";
+
+export interface RoadGraph extends GraphArrays, GraphTables {
+  boxes: Flatbush;
+}
+
+export function openRoadGraph(file: Uint8Array): RoadGraph {
+  const arrays = unpackArrays(GRAPH_FORMAT, file);
+  const { buffer, byteOffset } = arrays.edgeIndex;
+  const boxes = Flatbush.from(buffer as ArrayBuffer, byteOffset);
+  return { boxes, ...arrays, ...unpackJson<GraphTables>(arrays.tables) };
+}
+
+export function isDrivable(graph: RoadGraph, arc: number): boolean {
+  return graph.arcTenths[arc] > 0;
+}
+
+export function isFreeway(graph: RoadGraph, arc: number): boolean {
+  return graph.edgeClass[arc >> 1] === ROAD_CLASS.freeway;
+}
+
+export function hasFlag(graph: RoadGraph, arc: number, flag: keyof typeof EDGE_FLAG): boolean {
+  const flags = graph.edgeFlags[arc >> 1];
+  return flags !== 0 && (flags & EDGE_FLAG[flag]) !== 0;
+}
+
+export function labelOf(graph: RoadGraph, arc: number): RoadLabel {
+  return graph.labels[graph.edgeLabel[arc >> 1]];
+}
+
+/** How many roads meet at the node: 1 at a dead end, 2 where a road merely goes on. */
+export function armCount(graph: RoadGraph, node: number): number {
+  return graph.nodeFirstExit[node + 1] - graph.nodeFirstExit[node];
+}
+
+/** The arcs that may be driven from where this one ends, its own opposite included. */
+export function arcsAfter(graph: RoadGraph, arc: number): number[] {
+  const node = graph.arcHead[arc];
+  const arcs: number[] = [];
+  for (let i = graph.nodeFirstExit[node]; i < graph.nodeFirstExit[node + 1]; i++) {
+    if (isDrivable(graph, graph.exits[i])) arcs.push(graph.exits[i]);
+  }
+  return arcs;
+}
+
+/** Every edge that touches the bounds, and a few that lie near them. */
+export function edgesAround(graph: RoadGraph, bounds: Bounds): number[] {
+  const [west, south, east, north] = bounds.map((degrees) => degrees * UNITS_PER_DEGREE);
+  const edges: number[] = [];
+  for (const box of graph.boxes.search(west, south, east, north)) {
+    const end = Math.min((box + 1) * EDGES_PER_BOX, graph.edgeLengthM.length);
+    for (let edge = box * EDGES_PER_BOX; edge < end; edge++) edges.push(edge);
+  }
+  return edges;
+}
+
+export function nodePoint(graph: RoadGraph, node: number): LngLat {
+  return pointAt(graph.nodePoints, node);
+}
+
+export function arcLine(graph: RoadGraph, arc: number): LngLat[] {
+  const line = [nodePoint(graph, graph.arcHead[arc ^ 1])];
+  extendLine(graph, line, arc);
+  return line;
+}
+
+/** Adds an arc's points to a line that ends where the arc starts. */
+export function extendLine(graph: RoadGraph, line: LngLat[], arc: number): void {
+  const first = graph.edgeFirstBend[arc >> 1];
+  const last = graph.edgeFirstBend[(arc >> 1) + 1] - 1;
+  for (let i = 0; i <= last - first; i++) {
+    line.push(pointAt(graph.bendPoints, arc & 1 ? last - i : first + i));
+  }
+  line.push(nodePoint(graph, graph.arcHead[arc]));
+}
+
+/** Rounds a point as the graph stores it. */
+export function roundPoint(point: LngLat): LngLat {
+  return pointAt(
+    point.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
+    0,
+  );
+}
+
+function pointAt(points: ArrayLike<number>, i: number): LngLat {
+  return [points[2 * i] / UNITS_PER_DEGREE, points[2 * i + 1] / UNITS_PER_DEGREE];
+}

@@ -1,0 +1,75 @@
+import { labelOf } from "../../graph/roadGraph";
+import { Refusal } from "../../refusal";
+import type { Caution } from "../costs/risk";
+import type { Rules } from "../costs/tripCosts";
+import { closedSpots } from "../obstacles/closures";
+import type { Trip } from "../trip";
+import type { ZoneToAvoid } from "../types";
+import type { Candidate, Search } from "./candidate";
+
+/** The strictest rules that leave a way, and the quickest way under them. */
+export interface Pass {
+  rules: Rules;
+  quickest: Candidate;
+  isFallback: boolean;
+}
+
+/** What an ordinary navigation app would do. */
+export const PLAIN_RULES: Rules = {
+  caution: "none",
+  stayOnFreeways: false,
+  lambda: 0,
+  zoneRate: () => 0,
+  potholeS: 0,
+  usedArcs: null,
+};
+
+// About three times the cost of a street, so a short trip inside a zone stays short.
+const ENTERED_ZONE_S_PER_M = 0.2;
+const UNAVOIDABLE_ZONE_S_PER_M = 10_000;
+
+/** Null when closures leave no way. `zones` are those of the driver's that count. */
+export function findPass(trip: Trip, search: Search, zones: readonly ZoneToAvoid[]): Pass | null {
+  const atEnds = [trip.origin, trip.destination]
+    .flatMap(({ at }) => trip.zones.containing(at))
+    .filter((zone) => zones.includes(zone));
+
+  function rulesFor(caution: Caution, entered: ZoneToAvoid[], otherZoneRate: number): Rules {
+    const rates = new Map(
+      zones.map((zone) => [zone, entered.includes(zone) ? ENTERED_ZONE_S_PER_M : otherZoneRate]),
+    );
+    const { stayOnFreeways } = trip.input;
+    return { ...PLAIN_RULES, caution, stayOnFreeways, zoneRate: (zone) => rates.get(zone) ?? 0 };
+  }
+
+  function twoPasses(entered: ZoneToAvoid[]): Pass | null {
+    for (const caution of ["ban", "lastResort"] as const) {
+      const rules = rulesFor(caution, entered, Infinity);
+      const quickest = search(rules);
+      if (quickest) return { rules, quickest, isFallback: caution !== "ban" || entered.length > 0 };
+    }
+    return null;
+  }
+
+  const pass = twoPasses(atEnds);
+  if (pass || zones.length === 0) return pass;
+  // Some zone covers the only way. The path that enters zones least shows which.
+  const forced = search(rulesFor("lastResort", atEnds, UNAVOIDABLE_ZONE_S_PER_M));
+  return forced && twoPasses(trip.zones.crossedBy(forced.legs));
+}
+
+/** Says why no pass found a way, given the way that ignores closures. */
+export function noRouteRefusal({ graph, reports }: Trip, plain: Candidate | null): Refusal {
+  const closures = reports.crossedBy(plain?.legs ?? []).filter(({ kind }) => kind === "closure");
+  if (closures.length === 0)
+    return new Refusal("noRoute", "There is no way by road between these places.");
+  const names = closures.flatMap(({ report }) =>
+    closedSpots(graph, report)
+      .slice(0, 1)
+      .flatMap(({ arc }) => labelOf(graph, arc).name ?? labelOf(graph, arc).ref ?? []),
+  );
+  return new Refusal(
+    "noRoute",
+    `${names.at(-1) ?? "The road"} is reported closed, and there is no other way.`,
+  );
+}

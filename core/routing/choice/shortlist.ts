@@ -1,0 +1,36 @@
+import { totalLengthM } from "../leg";
+import { quickestOf, type Candidate } from "./candidate";
+
+export const MAX_ROUTES = 3;
+const MAX_DETOUR_FACTOR = 1.4;
+const MAX_DETOUR_S = 600;
+const MAX_SHARED = 0.85;
+
+/** No route may be slower than the quickest by both 40% and ten minutes. */
+export function detourLimitS(quickestS: number): number {
+  return Math.max(quickestS * MAX_DETOUR_FACTOR, quickestS + MAX_DETOUR_S);
+}
+
+/** The cheapest distinct candidates within the detour limit, with the quickest or its near copy. */
+export function shortlist(candidates: Candidate[]): Candidate[] {
+  const quickest = quickestOf(candidates);
+  const ranked = candidates
+    .filter(({ durationS }) => durationS <= detourLimitS(quickest.durationS))
+    .sort((a, b) => a.cost - b.cost);
+
+  const chosen: Candidate[] = [];
+  let hasQuickest = false;
+  for (const candidate of ranked) {
+    if (chosen.some((better) => areNearCopies(better, candidate))) continue;
+    hasQuickest ||= areNearCopies(candidate, quickest);
+    if (chosen.length < MAX_ROUTES - (hasQuickest ? 0 : 1)) chosen.push(candidate);
+  }
+  return chosen;
+}
+
+function areNearCopies(a: Candidate, b: Candidate): boolean {
+  if (a === b) return true;
+  const edges = new Set(a.legs.map(({ arc }) => arc >> 1));
+  const sharedM = totalLengthM(b.legs.filter(({ arc }) => edges.has(arc >> 1)));
+  return sharedM > MAX_SHARED * Math.min(totalLengthM(a.legs), totalLengthM(b.legs));
+}

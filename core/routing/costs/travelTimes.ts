@@ -1,0 +1,51 @@
+import { isMainClass, ROAD_CLASS } from "../../graph/format";
+import type { RoadGraph } from "../../graph/roadGraph";
+import type { Traffic } from "../../traffic/types";
+
+// Traffic that stands still moves again, so no speed closes a road.
+const MIN_LIVE_KMH = 3;
+
+/** How long each arc takes in the given traffic. */
+export class TravelTimes {
+  /** No arc is slowed by less than this factor. */
+  readonly leastSlowdown: number;
+  private readonly graph: RoadGraph;
+  private readonly slowdownByClass: Float64Array;
+  private readonly liveKmh: Traffic["liveKmh"] | null;
+
+  constructor(graph: RoadGraph, traffic?: Traffic) {
+    const slowdowns = Object.values(ROAD_CLASS).map((roadClass) =>
+      Math.max(1, traffic?.slowdown[trafficKind(roadClass)] ?? 1),
+    );
+    this.graph = graph;
+    this.slowdownByClass = new Float64Array(slowdowns);
+    this.liveKmh = traffic?.liveKmh.size ? traffic.liveKmh : null;
+    this.leastSlowdown = this.liveKmh ? 1 : Math.min(...slowdowns);
+  }
+
+  arcS(arc: number): number {
+    const { graph } = this;
+    const freeFlowS = this.freeFlowS(arc);
+    const liveKmh = this.liveKmhOn(arc);
+    if (liveKmh === undefined) return freeFlowS * this.slowdownByClass[graph.edgeClass[arc >> 1]];
+    return Math.max(
+      freeFlowS,
+      (graph.edgeLengthM[arc >> 1] * 3.6) / Math.max(MIN_LIVE_KMH, liveKmh),
+    );
+  }
+
+  freeFlowS(arc: number): number {
+    return this.graph.arcTenths[arc] * 0.1;
+  }
+
+  liveKmhOn(arc: number): number | undefined {
+    if (this.liveKmh === null) return undefined;
+    const stretch = this.graph.arcStretch[arc];
+    return stretch === 0 ? undefined : this.liveKmh.get(stretch);
+  }
+}
+
+function trafficKind(roadClass: number): keyof Traffic["slowdown"] {
+  if (roadClass === ROAD_CLASS.freeway) return "freeway";
+  return isMainClass(roadClass) ? "main" : "local";
+}

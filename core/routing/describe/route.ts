@@ -1,0 +1,68 @@
+import type { TrafficBasis } from "../../traffic/types";
+import type { Candidate } from "../choice/candidate";
+import { stepsAlong } from "../instructions/steps";
+import { lengthOf, type Leg } from "../leg";
+import type { Trip } from "../trip";
+import type { Route, SafetyLabel, ZoneCrossing } from "../types";
+import { hazardsAlong, mainRoads, stretchesAlong, zoneCrossings } from "./along";
+import { traceCourse } from "./course";
+import { noticesFor, precinctsOn } from "./notices";
+
+/** `plain` is the quickest way with nothing avoided, against which each route is described. */
+export function describeRoutes(
+  trip: Trip,
+  candidates: Candidate[],
+  plain: Candidate,
+  isFallback: boolean,
+): Route[] {
+  const plainPrecincts = precinctsOn(trip, plain.legs);
+  const plainHazards = trip.reports
+    .crossedBy(plain.legs)
+    .filter(({ kind }) => kind !== "nearIncident");
+
+  return candidates.map((candidate) => {
+    const { legs, durationS, cost } = candidate;
+    const course = traceCourse(trip.graph, candidate);
+    const crossings = zoneCrossings(trip, course);
+    const hazards = hazardsAlong(trip, course);
+    return {
+      line: course.line,
+      durationS,
+      distanceM: course.startsM[legs.length],
+      cost,
+      label: labelFor(isFallback, crossings.length + hazards.length),
+      traffic: trafficBasis(trip, legs),
+      via: mainRoads(trip.graph, course),
+      metresByLevel: metresByLevel(crossings),
+      crossings,
+      hazards,
+      avoids: {
+        precincts: plainPrecincts.filter(
+          (name) => !crossings.some(({ stationArea }) => stationArea === name),
+        ),
+        hazards: plainHazards.filter(({ report }) => !hazards.some(({ id }) => id === report.id))
+          .length,
+        extraS: Math.max(0, durationS - plain.durationS),
+      },
+      notices: noticesFor(trip, legs, plain.legs),
+      steps: stepsAlong(trip.graph, course, trip.origin.backwardArcs.includes(legs[0].arc)),
+      stretches: stretchesAlong(trip, course),
+    };
+  });
+}
+
+function labelFor(isFallback: boolean, thingsCrossed: number): SafetyLabel {
+  if (isFallback) return "Safest available";
+  return thingsCrossed === 0 ? "Clear" : "Reduced risk";
+}
+
+function trafficBasis({ input, times }: Trip, legs: Leg[]): TrafficBasis {
+  if (!input.traffic) return "none";
+  return legs.some(({ arc }) => times.liveKmhOn(arc) !== undefined) ? "live" : "typical";
+}
+
+function metresByLevel(crossings: ZoneCrossing[]): Route["metresByLevel"] {
+  const metres = { 1: 0, 2: 0, 3: 0 };
+  for (const crossing of crossings) metres[crossing.level] += lengthOf(crossing);
+  return metres;
+}

@@ -1,0 +1,79 @@
+import { distanceM } from "../geo/measure";
+import type { RoadGraph } from "../graph/roadGraph";
+import { Refusal } from "../refusal";
+import type { RoadReport } from "../reports/types";
+import { TravelTimes } from "./costs/travelTimes";
+import { findClosuresAtEnds, type ClosuresAtEnds } from "./obstacles/closures";
+import { areasOf, blocksRoad, type ReportArea } from "./obstacles/reportAreas";
+import { ShapeLayer } from "./obstacles/shapeLayer";
+import { Focus } from "./search/focus";
+import { snapDestination, snapOrigin, type End, type Origin } from "./snap";
+import type { PlanInput, ZoneToAvoid } from "./types";
+
+/** One request, placed on the road graph. */
+export interface Trip {
+  input: PlanInput;
+  graph: RoadGraph;
+  /** By the graph's precinct numbers. */
+  levels: number[];
+  times: TravelTimes;
+  origin: Origin;
+  destination: End;
+  /** The estates that hold its ends, whose private roads it may use. */
+  estates: number[];
+  zones: ShapeLayer<ZoneToAvoid>;
+  reports: ShapeLayer<ReportArea>;
+  closuresAtEnds: ClosuresAtEnds;
+  /** For each cell, how far off the nearest end or obstacle is. */
+  focus: Int8Array;
+}
+
+const SAME_PLACE_M = 5;
+
+/** Trips share their large working arrays, so each is good only until the next is made. */
+export function createTripMaker(graph: RoadGraph, levels: number[]): (input: PlanInput) => Trip {
+  const zones = new ShapeLayer<ZoneToAvoid>(graph);
+  const reports = new ShapeLayer<ReportArea>(graph);
+  const focus = new Focus(graph);
+  let knownReports: readonly RoadReport[] = [];
+
+  return (input) => {
+    const origin = snapOrigin(graph, input.from, input.headingDeg);
+    const destination = snapDestination(graph, input.to);
+    if (
+      Math.min(distanceM(input.from, input.to), distanceM(origin.at, destination.at)) < SAME_PLACE_M
+    ) {
+      throw new Refusal("noRoute", "You're already there");
+    }
+
+    zones.replace(input.avoidZones);
+    if (!haveSameItems(knownReports, input.reports)) {
+      knownReports = [...input.reports];
+      reports.replace(knownReports.flatMap(areasOf));
+      focus.setRoadblocks(reports.bounds.filter((_, i) => blocksRoad(reports.items[i])));
+    }
+
+    const endLegs = [...origin.legs, ...destination.legs];
+    return {
+      input,
+      graph,
+      levels,
+      times: new TravelTimes(graph, input.traffic),
+      origin,
+      destination,
+      estates: endLegs.map(({ arc }) => graph.edgeEstate[arc >> 1]),
+      zones,
+      reports,
+      closuresAtEnds: findClosuresAtEnds(graph, reports, [origin.at, destination.at]),
+      focus: focus.onTrip(endLegs, zones.bounds),
+    };
+  };
+}
+
+export function levelOf({ graph, levels }: Trip, arc: number): number {
+  return levels[graph.edgePrecinct[arc >> 1]];
+}
+
+function haveSameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+  return a.length === b.length && a.every((item, i) => item === b[i]);
+}

@@ -1,0 +1,90 @@
+import { simplify } from "@turf/simplify";
+import type { LngLat } from "@/core/geo/types";
+import { isMainClass } from "@/core/graph/format";
+import { roundPoint } from "@/core/graph/roadGraph";
+import type { OsmExtract, Tags } from "../osm";
+import { barrierOf, delayS, roadOf, type Direction, type Road } from "./tags";
+
+/** An OSM node's id, or a name for a node that the build makes. */
+export type NodeKey = number | string;
+
+export interface Edge {
+  wayId: number;
+  road: Road;
+  from: NodeKey;
+  to: NodeKey;
+  line: LngLat[];
+  isPublic: boolean;
+  delayS: Record<Direction, number>;
+}
+
+const GATE_S = 20;
+// About 30 cm, which halves the points and can't be seen on a map.
+const LINE_TOLERANCE_DEG = 3e-6;
+
+/** Cuts every drivable way at its junctions and walls. */
+export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge[] {
+  const nodeTags = new Map(taggedNodes.map(({ id, tags }) => [id, tags]));
+  const roads = ways.flatMap(({ id, nodeIds, tags }) => {
+    const road = roadOf(tags);
+    return road ? [{ wayId: id, nodeIds, road }] : [];
+  });
+  const junctions = repeated(roads.flatMap(({ nodeIds }) => nodeIds));
+  const isWall = (id: number): boolean => barrierOf(nodeTags.get(id)) === "wall";
+  const isCut = (id: number): boolean => junctions.has(id) || isWall(id);
+
+  return roads.flatMap(({ wayId, nodeIds, road }) =>
+    runsOf(nodeIds, positions, isCut).map((run, i) => {
+      // Each side of a wall ends at a node of its own, so nothing joins there.
+      const keyOf = (id: number): NodeKey => (isWall(id) ? `wall ${id} ${wayId} ${i}` : id);
+      const tags = run.map((id) => nodeTags.get(id));
+      // Booms on main roads guard level crossings and passes, and normally stand open.
+      const isGated = !isMainClass(road.roadClass) && tags.some((t) => barrierOf(t) === "gate");
+      return {
+        wayId,
+        road,
+        from: keyOf(run[0]),
+        to: keyOf(run[run.length - 1]),
+        line: thinned(run.map((id) => positions.get(id) as LngLat)),
+        isPublic: !road.isPrivate && !isGated,
+        delayS: delaysAlong(tags, isGated ? GATE_S : 0),
+      };
+    }),
+  );
+}
+
+function repeated(ids: number[]): Set<number> {
+  const sorted = Float64Array.from(ids).sort();
+  return new Set(sorted.filter((id, i) => id === sorted[i + 1]));
+}
+
+/** Splits a way's nodes at each cut, and wherever it leaves the metro. */
+function runsOf(
+  nodeIds: number[],
+  positions: OsmExtract["positions"],
+  isCut: (id: number) => boolean,
+): number[][] {
+  const runs: number[][] = [[]];
+  nodeIds.forEach((id, i) => {
+    if (id === nodeIds[i + 1]) return;
+    if (!positions.has(id)) return void runs.push([]);
+    runs[runs.length - 1].push(id);
+    if (isCut(id)) runs.push([id]);
+  });
+  return runs.filter((run) => run.length > 1);
+}
+
+/** A wait at a junction belongs to the edge that arrives there. */
+function delaysAlong(tags: (Tags | undefined)[], gateS: number): Edge["delayS"] {
+  return {
+    forward: tags.slice(1).reduce((sum, node) => sum + delayS(node, "forward"), gateS),
+    backward: tags.slice(0, -1).reduce((sum, node) => sum + delayS(node, "backward"), gateS),
+  };
+}
+
+function thinned(coordinates: LngLat[]): LngLat[] {
+  const line = { type: "LineString" as const, coordinates };
+  return simplify(line, { tolerance: LINE_TOLERANCE_DEG, highQuality: true }).coordinates.map(
+    roundPoint,
+  );
+}

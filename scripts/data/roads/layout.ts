@@ -1,0 +1,128 @@
+import Flatbush from "flatbush";
+import { boundsOf } from "@/core/geo/bounds";
+import { pointAlong } from "@/core/geo/clip";
+import { bearingDeg, distancesAlongM } from "@/core/geo/measure";
+import type { LngLat } from "@/core/geo/types";
+import { cellAt } from "@/core/graph/cells";
+import {
+  BEARING_STEPS,
+  EDGES_PER_BOX,
+  isMainClass,
+  UNITS_PER_DEGREE,
+  type GraphArrays,
+  type RoadLabel,
+} from "@/core/graph/format";
+import { numberEstates } from "./connectivity";
+import type { PrecinctEdge } from "./precinctCuts";
+import type { Direction } from "./tags";
+
+type RoadArrays = Omit<GraphArrays, "arcReach" | "arcStretch" | "landmarkCosts" | "tables">;
+
+// Far enough to see past the kink that many roads have at a junction.
+const BEARING_OVER_M = 15;
+
+/** Main roads first and neighbours together, since a search reads them together. */
+export function inStorageOrder(edges: PrecinctEdge[]): PrecinctEdge[] {
+  const index = indexOf(edges.map(({ line }) => line));
+  const byPlace = index.search(-Infinity, -Infinity, Infinity, Infinity).map((i) => edges[i]);
+  const isMain = ({ road }: PrecinctEdge): boolean => isMainClass(road.roadClass);
+  return [...byPlace.filter(isMain), ...byPlace.filter((edge) => !isMain(edge))];
+}
+
+export function layOut(edges: PrecinctEdge[]): { arrays: RoadArrays; labels: RoadLabel[] } {
+  const labels = numbered(edges.map(({ road }) => JSON.stringify(road.label)));
+  const bends = edges.map(({ line }) => line.slice(1, -1));
+  const arrays = {
+    ...layOutNodes(edges),
+    arcTenths: Uint16Array.from(
+      edges.flatMap((e) => [tenths(e, "forward"), tenths(e, "backward")]),
+    ),
+    arcBearing: Uint8Array.from(
+      edges.flatMap(({ line }) => [bearing(line), bearing(line.toReversed())]),
+    ),
+    edgeLengthM: Float32Array.from(edges, lengthM),
+    edgeClass: Uint8Array.from(edges, ({ road }) => road.roadClass),
+    edgeFlags: Uint8Array.from(edges, ({ road }) => road.flags),
+    edgeLabel: labels.numbers,
+    edgePrecinct: Uint8Array.from(edges, ({ precinct }) => precinct),
+    edgeEstate: Uint16Array.from(numberEstates(edges)),
+    edgeFirstBend: startsOf(bends),
+    bendPoints: Int32Array.from(bends.flat(2), toUnits),
+    edgeIndex: new Uint8Array(indexOf(boxedLines(edges)).data as ArrayBuffer),
+  };
+  return { arrays, labels: labels.distinct.map((label) => JSON.parse(label)) };
+}
+
+function layOutNodes(
+  edges: PrecinctEdge[],
+): Pick<RoadArrays, "nodePoints" | "nodeCell" | "nodeFirstExit" | "exits" | "arcHead"> {
+  const { numbers: arcHead, distinct: nodes } = numbered(
+    edges.flatMap(({ from, to }) => [to, from]),
+  );
+  const points = new Array<LngLat>(nodes.length);
+  const exits = nodes.map((): number[] => []);
+  arcHead.forEach((node, arc) => {
+    const { line } = edges[arc >> 1];
+    points[node] = line[arc & 1 ? 0 : line.length - 1];
+    exits[node].push(arc ^ 1);
+  });
+  return {
+    nodePoints: Int32Array.from(points.flat(), toUnits),
+    nodeCell: Uint32Array.from(points, cellAt),
+    nodeFirstExit: startsOf(exits),
+    exits: Uint32Array.from(exits.flat()),
+    arcHead,
+  };
+}
+
+/** Numbers values in the order in which they first appear. */
+function numbered<Value>(values: Value[]): { numbers: Uint32Array; distinct: Value[] } {
+  const known = new Map<Value, number>();
+  const numbers = Uint32Array.from(values, (value) => {
+    const number = known.get(value) ?? known.size;
+    known.set(value, number);
+    return number;
+  });
+  return { numbers, distinct: [...known.keys()] };
+}
+
+/** Where each list starts once they are joined, and then where the last one ends. */
+function startsOf(lists: unknown[][]): Uint32Array {
+  const starts = new Uint32Array(lists.length + 1);
+  lists.forEach((list, i) => (starts[i + 1] = starts[i] + list.length));
+  return starts;
+}
+
+function boxedLines(edges: PrecinctEdge[]): LngLat[][] {
+  return Array.from({ length: Math.ceil(edges.length / EDGES_PER_BOX) }, (_, box) =>
+    edges.slice(box * EDGES_PER_BOX, (box + 1) * EDGES_PER_BOX).flatMap(({ line }) => line),
+  );
+}
+
+function indexOf(lines: LngLat[][]): Flatbush {
+  const index = new Flatbush(lines.length, undefined, Int32Array);
+  for (const line of lines) {
+    const [west, south, east, north] = boundsOf(line).map(toUnits);
+    index.add(west, south, east, north);
+  }
+  index.finish();
+  return index;
+}
+
+function tenths(edge: PrecinctEdge, direction: Direction): number {
+  if (!edge.road.allows[direction]) return 0;
+  const timeS = (lengthM(edge) * 3.6) / edge.road.speedKmh + edge.delayS[direction];
+  return Math.max(1, Math.round(timeS * 10));
+}
+
+function bearing(line: LngLat[]): number {
+  return Math.round((bearingDeg(line[0], pointAlong(line, BEARING_OVER_M)) * BEARING_STEPS) / 360);
+}
+
+function lengthM({ line }: PrecinctEdge): number {
+  return distancesAlongM(line)[line.length - 1];
+}
+
+function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}

@@ -1,0 +1,71 @@
+import { columnAndRow, FAR_CELLS } from "@/core/graph/cells";
+import { cheapestTree, type Tree } from "@/core/graph/cheapestTree";
+import { isMainClass } from "@/core/graph/format";
+import { isDrivable, type RoadGraph } from "@/core/graph/roadGraph";
+import { standingCosts } from "@/core/routing/costs/roadCosts";
+import { END_RADIUS_CELLS } from "@/core/routing/search/focus";
+
+const SAMPLES = 32;
+// Null ignores risk altogether.
+const LAMBDAS = [null, 0, 150, 600];
+const MARGIN_CELLS = 1;
+// Trees know nothing of whose estate is whose, so this keeps them from cutting through.
+const ESTATE_FACTOR = 5;
+
+/**
+ * Finds how far from a trip's ends each street still carries cheapest routes, by growing trees of
+ * such routes to and from roots all over the metro. Main roads are worth trying anywhere.
+ */
+export function measureReach(graph: RoadGraph, levels: number[]): Int8Array {
+  const cells = [0, 1].map((axis) =>
+    Int16Array.from(graph.nodeCell, (cell) => columnAndRow(cell)[axis]),
+  );
+  const reach = new Int16Array(graph.arcHead.length);
+  LAMBDAS.forEach((lambda, turn) => {
+    const outward = standingCosts(graph, levels, lambda).map(
+      (cost, arc) => cost * (graph.edgeEstate[arc >> 1] ? ESTATE_FACTOR : 1),
+    );
+    const inward = outward.map((_, arc) => outward[arc ^ 1]);
+    for (let sample = turn; sample < SAMPLES; sample += LAMBDAS.length) {
+      const root = Math.floor(((sample + 0.5) * graph.nodeCell.length) / SAMPLES);
+      raiseReach(graph, cheapestTree(graph, root, outward), cells, reach, 0);
+      raiseReach(graph, cheapestTree(graph, root, inward), cells, reach, 1);
+    }
+  });
+  return Int8Array.from(reach, (seen, arc) => {
+    if (!isDrivable(graph, arc)) return -1;
+    const isThroughRoad = isMainClass(graph.edgeClass[arc >> 1]) || seen > END_RADIUS_CELLS;
+    return isThroughRoad ? FAR_CELLS : seen + MARGIN_CELLS;
+  });
+}
+
+/** An arc's reach in one tree is its distance to the root or to its farthest leaf, whichever is less. */
+function raiseReach(
+  graph: RoadGraph,
+  tree: Tree,
+  [x, y]: Int16Array[],
+  reach: Int16Array,
+  flip: 0 | 1,
+): void {
+  const [root] = tree.order;
+  // The box around all that lies beyond each node.
+  const [west, east, south, north] = [x.slice(), x.slice(), y.slice(), y.slice()];
+  for (let i = tree.order.length - 1; i > 0; i--) {
+    const node = tree.order[i];
+    const parent = graph.arcHead[tree.arcInto[node] ^ 1];
+    const driven = tree.arcInto[node] ^ flip;
+    const tail = graph.arcHead[driven ^ 1];
+    const toLeaf = Math.max(
+      x[tail] - west[node],
+      east[node] - x[tail],
+      y[tail] - south[node],
+      north[node] - y[tail],
+    );
+    const toRoot = Math.max(Math.abs(x[tail] - x[root]), Math.abs(y[tail] - y[root]));
+    reach[driven] = Math.max(reach[driven], Math.min(toLeaf, toRoot));
+    west[parent] = Math.min(west[parent], west[node]);
+    east[parent] = Math.max(east[parent], east[node]);
+    south[parent] = Math.min(south[parent], south[node]);
+    north[parent] = Math.max(north[parent], north[node]);
+  }
+}
