@@ -1,14 +1,15 @@
 // npm run -s crime:preview -- FILE: what importing the file would do to the published levels.
 import { readFileSync, statSync } from "node:fs";
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
+import type { FeatureCollection } from "geojson";
 import { requireWithinLimit } from "@/core/crime/fileLimit";
 import { levelChanges, previewImport, type ImportPreview } from "@/core/crime/preview";
 import { readCrimeFile } from "@/core/crime/readCrimeFile";
+import type { Area } from "@/core/geo/types";
 import { PUBLISHED_FIGURES } from "@/core/risk/publishedFigures";
-import { openMetroData } from "@/functions/platform/metroData";
-import { ensureMetroData } from "./data/ensureMetroData";
 import { exitWithReason } from "./data/exitWithReason";
-import { METRO_FOLDER } from "./paths";
+import { buildPrecincts } from "./data/precincts";
+import { findSourceFolder, SOURCE_FILES } from "./data/sources";
 
 const NO_LEVEL = 0;
 
@@ -18,13 +19,17 @@ async function main(args: string[]): Promise<void> {
   const path = resolve(process.env.INIT_CWD ?? ".", args[0]);
   requireWithinLimit(statSync(path).size);
   const file = readCrimeFile(readFileSync(path, "utf8"), Date.now());
+  const precincts = buildPrecincts(await readOutlines());
+  console.log(linesOf(previewImport(file, PUBLISHED_FIGURES, precincts)).join("\n"));
+}
 
-  await ensureMetroData();
-  const metro = openMetroData(METRO_FOLDER);
-  if (metro.manifest().isSample) {
-    console.error("These levels rank the sample's precincts only. Run `npm run data:download`.");
-  }
-  console.log(linesOf(previewImport(file, PUBLISHED_FIGURES, metro.json("precincts"))).join("\n"));
+// Read from the source, so that a preview never waits for the road graph to be built.
+async function readOutlines(): Promise<FeatureCollection<Area>> {
+  const folder = findSourceFolder();
+  if (folder) return JSON.parse(readFileSync(join(folder, SOURCE_FILES.precincts), "utf8"));
+  console.error("These levels rank only the sample's precincts. Run `npm run data:download`.");
+  const { samplePrecincts } = await import("../dev/sampleMetro/outlines");
+  return samplePrecincts();
 }
 
 function linesOf(preview: ImportPreview): string[] {

@@ -1,12 +1,11 @@
 import { PUBLISHED_FIGURES } from "./publishedFigures";
 import type { CrimeFigures, Precinct, RiskLevel, RiskLevels } from "./types";
 
-/** A precinct takes the first level whose percentile its score is above. */
-const LEVEL_PERCENTILES: [level: RiskLevel, percentile: number][] = [
-  [3, 93],
-  [2, 80],
-  [1, 60],
-];
+/** Highest first. */
+export const LEVELS: RiskLevel[] = [3, 2, 1];
+
+/** The percentile of the metro's scores that a precinct must be above. */
+export const LEVEL_PERCENTILES: Record<RiskLevel, number> = { 1: 60, 2: 80, 3: 93 };
 
 export interface Rating {
   precinct: Precinct;
@@ -38,8 +37,7 @@ export function publishedLevels(precincts: Precinct[]): RiskLevels {
 }
 
 function levelOf(score: number, sortedScores: number[]): RiskLevel | null {
-  const reached = LEVEL_PERCENTILES.find(([, percent]) => score > scoreAt(sortedScores, percent));
-  return reached?.[0] ?? null;
+  return LEVELS.find((level) => score > scoreAt(sortedScores, LEVEL_PERCENTILES[level])) ?? null;
 }
 
 function scoreAt(sortedScores: number[], percent: number): number {
