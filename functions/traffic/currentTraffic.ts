@@ -1,6 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { Timestamp } from "firebase-admin/firestore";
-import { warn } from "firebase-functions/logger";
+import { logger } from "firebase-functions/logger";
 import { fromDocument } from "@/core/documents";
 import { SECOND_MS } from "@/core/time";
 import { medianSpeeds, SPEED_LIFE_MS, type SpeedSample } from "@/core/traffic/liveSpeeds";
@@ -25,9 +25,9 @@ export async function readTraffic(
     catchingUp ??= catchUp(metro, Date.now()).finally(() => (catchingUp = undefined));
     const liveKmh = await Promise.race([catchingUp, delay(PATIENCE_MS, null, { ref: false })]);
     if (liveKmh) return { slowdown: typicalSlowdown(departAt), liveKmh };
-    warn("Live speeds took too long to read.");
+    logger.warn("Live speeds took too long to read.");
   } catch (error) {
-    warn("Live speeds could not be read.", error);
+    logger.warn("Live speeds could not be read.", error);
   }
   return undefined;
 }
