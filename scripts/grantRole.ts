@@ -10,7 +10,11 @@ async function main(args: string[]): Promise<void> {
   if (!parsed.success) throw new Error("Usage: npm run role:grant -- EMAIL moderator|driver");
   const [email, role] = parsed.data;
 
-  const { uid, customClaims } = await auth.getUserByEmail(email);
+  const { uid, customClaims, emailVerified } = await auth.getUserByEmail(email);
+  // Anyone can sign up with a password under someone else's address.
+  if (role === "moderator" && !emailVerified) {
+    throw new Error(`${email} must first sign in with an e-mailed code, to prove the address.`);
+  }
   await auth.setCustomUserClaims(uid, { ...customClaims, role });
   await collection("users").doc(uid).update({ role });
   console.log(`${email} is a ${role} from their next sign-in, or within an hour.`);

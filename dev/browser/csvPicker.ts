@@ -1,0 +1,9 @@
+import { getDocumentAsync } from "expo-document-picker";
+import type { CsvPicker } from "@/services/csvPicker";
+
+export const browserCsvPicker: CsvPicker = {
+  async pick() {
+    const { assets } = await getDocumentAsync({ type: [".csv", "text/*"], base64: false });
+    return assets?.[0].file ?? null;
+  },
+};
