@@ -13,12 +13,14 @@ import { clearUserStores } from "@/store/persisted";
 import { showError } from "@/store/toastStore";
 import { closeTrip } from "@/store/tripStore";
 import { useAccount } from "./useAccount";
+import { useReceiptSync } from "./useReceiptSync";
 
 /** Runs for the life of the app, from BackgroundWork. */
 export function useAccountSync(): void {
   useSignedInAccount();
   useSettingsUpload();
   useLapseWatch();
+  useReceiptSync();
 }
 
 function useSignedInAccount(): void {

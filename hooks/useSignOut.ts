@@ -21,13 +21,14 @@ interface SignOut {
   hasFailed: boolean;
 }
 
-export function useSignOut(): SignOut {
+export function useSignOut(onSignedOut: () => void): SignOut {
   const { auth } = useServices();
   const { mutate, isPending, isError } = useMutation({
     mutationFn: async ({ tellsServer }: { tellsServer: boolean }) => {
       if (tellsServer) await Promise.all([...farewells].map((farewell) => farewell()));
       await auth.signOut();
     },
+    onSuccess: onSignedOut,
   });
   return {
     signOut: () => mutate({ tellsServer: !isError }),

@@ -7,12 +7,12 @@ import { PREMIUM_FEATURES, type PremiumFeature } from "@/lib/premiumFeatures";
 /** Stands in for a premium feature. Its one action leads through sign-in and the paywall. */
 export function PremiumWall({ feature }: { feature: PremiumFeature }): ReactElement {
   const { requirePremium } = useGate();
-  const { icon, headline, detail } = PREMIUM_FEATURES[feature];
+  const { icon, tone, headline, detail } = PREMIUM_FEATURES[feature];
   const label = useAccount().membership === "lapsed" ? "Renew Premium" : "Get Premium";
   return (
     <EmptyState
       icon={icon}
-      tone={feature === "zones" ? "zone" : "accent"}
+      tone={tone}
       title={headline}
       detail={detail}
       action={{ label, onPress: () => requirePremium(feature) }}
