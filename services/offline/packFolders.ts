@@ -1,0 +1,47 @@
+import type { PackManifest } from "@/core/pack/manifest";
+import { recordPacks, setPackDownload, usePackStore } from "@/store/packStore";
+import type { FileStore } from "../files";
+
+const PACKS_FOLDER = "packs";
+
+/** Each version has a folder of its own, so a download never writes to the pack in use. */
+export function folderOf({ version }: Pick<PackManifest, "version">): string {
+  return `${PACKS_FOLDER}/${version}`;
+}
+
+let lastRemoval: Promise<void> = Promise.resolve();
+
+/** Calls take turns, so once this settles no folder is still being removed. */
+export function removeUnusedFolders(files: FileStore): Promise<void> {
+  async function remove(): Promise<void> {
+    for (const version of await files.list(PACKS_FOLDER)) {
+      const { installed, unfinished } = usePackStore.getState();
+      const isUsed = [installed, unfinished].some((pack) => pack?.manifest.version === version);
+      if (!isUsed) await files.removeFolder(folderOf({ version }));
+    }
+  }
+  lastRemoval = lastRemoval.then(remove, remove);
+  return lastRemoval;
+}
+
+/** A backup can bring a record back without its files, and a kill can leave files without one. */
+export async function tidyPacks(files: FileStore): Promise<void> {
+  const recorded = usePackStore.getState();
+  const versions = await files.list(PACKS_FOLDER);
+  for (const which of ["installed", "unfinished"] as const) {
+    const version = recorded[which]?.manifest.version;
+    if (version && !versions.includes(version)) await recordPacks({ [which]: null });
+  }
+  await removeUnusedFolders(files);
+}
+
+export async function discardDownload(files: FileStore): Promise<void> {
+  setPackDownload({ state: "idle" });
+  await recordPacks({ unfinished: null });
+  await removeUnusedFolders(files);
+}
+
+export async function deletePack(files: FileStore): Promise<void> {
+  await recordPacks({ installed: null });
+  await discardDownload(files);
+}
