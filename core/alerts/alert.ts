@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { idSchema } from "../api/endpoint";
+import type { LngLat } from "../geo/types";
+import { REPORT_TYPES, type ReportType } from "../reports/types";
+
+export const ALERTING_TYPES: readonly ReportType[] = ["incident", "closure"];
+export const ROUTE_ALERT_RADIUS_M = 200;
+
+/** The Android notification channel that the app creates and the server names. */
+export const ALERT_CHANNEL = "alerts";
+
+export const alertSchema = z.object({
+  reportId: idSchema,
+  type: z.enum(REPORT_TYPES),
+  title: z.string(),
+  detail: z.string(),
+});
+
+export type Alert = z.infer<typeof alertSchema>;
+
+const GRID_LINES_A_DEGREE = 200;
+
+/** The nearest point of a grid of about 500 m: enough for an alert, too little to find a home. */
+export function coarsen([lng, lat]: LngLat): LngLat {
+  const snap = (degrees: number): number =>
+    Math.round(degrees * GRID_LINES_A_DEGREE) / GRID_LINES_A_DEGREE;
+  return [snap(lng), snap(lat)];
+}
