@@ -1,0 +1,57 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useCallback, useEffect } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { coarsen, type Alert } from "@/core/alerts/alert";
+import { MINUTE_MS } from "@/core/time";
+import { useServices } from "@/providers/services";
+import { openAlert, showAlert, useAlertStore } from "@/store/alertStore";
+import { usePositionStore } from "@/store/positionStore";
+import { showToast } from "@/store/toastStore";
+import { turnAlertsOff, turnAlertsOn, useAreAlertsOn } from "./useAlertSwitch";
+import { useBeforeSignOut } from "./useSignOut";
+
+const RENEW_AREA_EVERY_MS = 30 * MINUTE_MS;
+
+/** Receives alerts, and while they are on, tells the server how to reach the phone and roughly where. */
+export function useAlertSync(): void {
+  const services = useServices();
+  const isOn = useAreAlertsOn();
+  useEffect(() => (isOn ? services.push.onMessage(announce) : undefined), [isOn, services]);
+  useEffect(() => services.push.onTap(openAlert), [services]);
+  useBeforeSignOut(useCallback(() => turnAlertsOff(services), [services]));
+  useFreshRegistration(isOn);
+  useFreshArea(isOn);
+}
+
+function announce(alert: Alert): void {
+  void notificationAsync(NotificationFeedbackType.Warning);
+  showAlert(alert);
+}
+
+function useFreshRegistration(isOn: boolean): void {
+  const services = useServices();
+  useQuery({
+    queryKey: ["alertDevice"],
+    enabled: isOn,
+    staleTime: Infinity,
+    queryFn: async () => {
+      await turnAlertsOn(services);
+      if (useAlertStore.getState().isRefused)
+        showToast("Alerts are off, because notifications aren't allowed.");
+      return null;
+    },
+    retry: () => useAlertStore.getState().device !== null,
+  });
+}
+
+function useFreshArea(isOn: boolean): void {
+  const { alerts } = useServices();
+  const area = usePositionStore(useShallow(({ fix }) => (isOn && fix ? coarsen(fix.at) : null)));
+  useQuery({
+    queryKey: ["alertArea", area],
+    queryFn: area ? () => alerts.setArea(area).then(() => null) : skipToken,
+    refetchInterval: RENEW_AREA_EVERY_MS,
+    retry: true,
+  });
+}
