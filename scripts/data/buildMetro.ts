@@ -77,6 +77,7 @@ function fingerprintOf({ modules, sourceFiles }: Recipe): string {
     outdir: "unwritten",
     platform: "node",
     bundle: true,
+    external: ["esbuild"],
     minify: true,
     write: false,
   });

@@ -3,7 +3,9 @@ import { join } from "node:path";
 import { METRO, type Metro } from "@/core/metro/metro";
 import { ROOT } from "../paths";
 
-export const SOURCE_FILES: Record<keyof Metro["sources"], string> = {
+export type SourceName = keyof Metro["sources"];
+
+export const SOURCE_FILES: Record<SourceName, string> = {
   roads: `${METRO.id}.osm.pbf`,
   boundary: "boundary.geojson",
   precincts: "precincts.geojson",

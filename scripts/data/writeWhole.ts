@@ -1,7 +1,7 @@
 import { mkdir, rename, rm, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 
-type Content = string | Uint8Array | AsyncIterable<Uint8Array>;
+export type Content = string | Uint8Array | AsyncIterable<Uint8Array>;
 
 /** Readers see the old file or the new one, never part of either, even if the write fails. */
 export async function writeWhole(path: string, content: Content): Promise<void> {
