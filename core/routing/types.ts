@@ -57,7 +57,7 @@ export interface Route {
   crossings: ZoneCrossing[];
   hazards: RouteHazard[];
   /** What lies on the plain quickest route but not on this one, and the time that costs. */
-  avoids: { precincts: string[]; hazards: number; extraS: number };
+  avoids: { precincts: string[]; hazards: number; hazardIds: string[]; extraS: number };
   notices: Notice[];
   steps: Step[];
   stretches: Stretch[];

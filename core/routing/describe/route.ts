@@ -16,15 +16,19 @@ export function describeRoutes(
   isFallback: boolean,
 ): Route[] {
   const plainPrecincts = precinctsOn(trip, plain.legs);
-  const plainHazards = trip.reports
+  const plainHazardIds = trip.reports
     .crossedBy(plain.legs)
-    .filter(({ kind }) => kind !== "nearIncident");
+    .filter(({ kind }) => kind !== "nearIncident")
+    .map(({ report }) => report.id);
 
   return candidates.map((candidate) => {
     const { legs, durationS, cost } = candidate;
     const course = traceCourse(trip.graph, candidate);
     const crossings = zoneCrossings(trip, course);
     const hazards = hazardsAlong(trip, course);
+    const hazardIds = plainHazardIds
+      .filter((id) => !hazards.some((hazard) => hazard.id === id))
+      .sort();
     return {
       line: course.line,
       durationS,
@@ -40,8 +44,8 @@ export function describeRoutes(
         precincts: plainPrecincts.filter(
           (name) => !crossings.some(({ stationArea }) => stationArea === name),
         ),
-        hazards: plainHazards.filter(({ report }) => !hazards.some(({ id }) => id === report.id))
-          .length,
+        hazards: hazardIds.length,
+        hazardIds,
         extraS: Math.max(0, durationS - plain.durationS),
       },
       notices: noticesFor(trip, legs, plain.legs),
