@@ -1,0 +1,26 @@
+import type { Message } from "@/lib/message";
+import type { ActiveDrive } from "@/store/driveStore";
+import { useAlertMessage } from "./useAlertMessage";
+import { useConnectionMessage } from "./useConnectionMessage";
+
+const SIGNAL_LOST: Message = {
+  icon: "locate",
+  tone: "warning",
+  title: "GPS signal lost",
+  detail: "Guidance goes on once your exact position is known",
+};
+
+/** The most urgent thing to say under the manoeuvre. */
+export function useDriveMessage({ guidance, rerouteProblem }: ActiveDrive): Message | null {
+  const alert = useAlertMessage();
+  const connection = useConnectionMessage();
+  if (alert) return alert;
+  if (!guidance.hasSignal) return SIGNAL_LOST;
+  if (!rerouteProblem) return connection;
+  return {
+    icon: "git-branch",
+    tone: "danger",
+    title: "Off route. Still trying for a new one",
+    detail: connection?.tone === "warning" ? connection.title : rerouteProblem,
+  };
+}
