@@ -1,0 +1,53 @@
+import { useMutation } from "@tanstack/react-query";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useState } from "react";
+import type { ZoneShape } from "@/core/zones/schemas";
+import { showToast } from "@/store/toastStore";
+import { useZoneStore } from "@/store/zoneStore";
+import { useGate } from "./useGate";
+import { useZoneActions } from "./useZoneActions";
+
+export interface ZoneSaving {
+  /** Missing for a new zone. */
+  savedName?: string;
+  isNaming: boolean;
+  isSaving: boolean;
+  isSaved: boolean;
+  /** Why the shape now drawn wasn't saved. */
+  error: Error | null;
+  /** Saves, after asking a new zone's name. */
+  begin(): void;
+  saveAs(name: string): void;
+  stopNaming(): void;
+}
+
+export function useZoneSave(id: string, shape: ZoneShape | null): ZoneSaving {
+  const { requirePremium } = useGate();
+  const savedName = useZoneStore(({ zones }) => zones.find((zone) => zone.id === id)?.name);
+  const [isNaming, setNaming] = useState(false);
+  const saving = useMutation({
+    mutationFn: useZoneActions().save,
+    onSuccess(_, { name }) {
+      setNaming(false);
+      showToast(`Saved ${name}`);
+      void notificationAsync(NotificationFeedbackType.Success);
+    },
+    onError: () => void notificationAsync(NotificationFeedbackType.Error),
+  });
+
+  const saveAs = (name: string): void => {
+    if (shape) requirePremium("zones", () => saving.mutate({ id, name, shape }));
+  };
+  // The driver may have drawn on while the save was under way.
+  const isAboutThisShape = saving.variables?.shape === shape;
+  return {
+    savedName,
+    isNaming,
+    isSaving: saving.isPending,
+    isSaved: saving.isSuccess && isAboutThisShape,
+    error: isAboutThisShape ? saving.error : null,
+    begin: () => (savedName === undefined ? setNaming(true) : saveAs(savedName)),
+    saveAs,
+    stopNaming: () => setNaming(false),
+  };
+}
