@@ -1,0 +1,6 @@
+import type { Persistence, ReactNativeAsyncStorage } from "firebase/auth";
+
+// The package exports this on phones, but its types describe only the browser build.
+declare module "firebase/auth" {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
