@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { HomeMap } from "@/components/home/HomeMap";
+import { useHomeLayout } from "@/components/home/layout";
+import { MapButtons } from "@/components/home/MapButtons";
+import { MapCredits } from "@/components/home/MapCredits";
+import { SearchCard } from "@/components/home/SearchCard";
+import { TopSlot } from "@/components/home/TopSlot";
+import { ReportSheets } from "@/components/reports/ReportSheets";
+import { RiskKey } from "@/components/risk/RiskKey";
+import { RouteSheet } from "@/components/route/RouteSheet";
+import { StartBar } from "@/components/route/StartBar";
+import { TripCard } from "@/components/route/TripCard";
+import { useHomeCamera } from "@/hooks/useHomeCamera";
+import { useRouteOptions } from "@/hooks/useRouteOptions";
+import { GUTTER } from "@/lib/theme";
+
+export default function MapScreen(): ReactElement {
+  const options = useRouteOptions();
+  const isTripOpen = options.status !== "closed";
+  const planned = options.status === "planned" ? options : undefined;
+  const { cardTop, insets } = useHomeLayout(isTripOpen);
+  const { camera, recentre } = useHomeCamera(planned?.plan);
+
+  return (
+    <>
+      <View style={styles.map}>
+        <HomeMap camera={camera} insets={insets} planned={planned} />
+        <MapCredits bottom={insets.bottom} />
+        <TopSlot top={cardTop}>{isTripOpen ? <TripCard /> : <SearchCard />}</TopSlot>
+        {isTripOpen ? (
+          <RouteSheet options={options} restingHeight={insets.bottom} />
+        ) : (
+          <>
+            <View style={styles.key}>
+              <RiskKey />
+            </View>
+            <MapButtons onRecentre={recentre} />
+          </>
+        )}
+      </View>
+      {planned && <StartBar planned={planned} />}
+      <ReportSheets />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: "hidden" },
+  key: { position: "absolute", left: GUTTER, bottom: 36 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "@/components/ui/Banner";
+import { useMapMessage } from "@/hooks/useMapMessage";
+import { GUTTER } from "@/lib/theme";
+
+interface Props {
+  top: number;
+  children: ReactNode;
+}
+
+/** The card at the top of the map, with the most urgent banner under it. */
+export function TopSlot({ top, children }: Props): ReactElement {
+  const message = useMapMessage();
+  return (
+    <View style={[styles.slot, { top }]}>
+      {children}
+      {message && <Banner {...message} isFloating />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { position: "absolute", left: GUTTER, right: GUTTER, gap: 8 },
+});

@@ -1,0 +1,77 @@
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { destinationPin, originPin, otherLines, routeLines } from "@/components/map/routeDrawing";
+import { Text } from "@/components/ui/Text";
+import type { Route } from "@/core/routing/types";
+import { labelPoint } from "@/core/trip/labelPoint";
+import { useColors } from "@/hooks/useColors";
+import type { PlannedRoutes } from "@/hooks/useRouteOptions";
+import { formatDuration } from "@/lib/format";
+import { RADIUS } from "@/lib/theme";
+import type { MapLine, MapPin } from "@/providers/map";
+import { useTripStore } from "@/store/tripStore";
+
+interface Drawing {
+  lines: MapLine[];
+  pins: MapPin[];
+}
+
+/** Every candidate with its time, and the chosen one on top. */
+export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> = {}): Drawing {
+  const colors = useColors();
+  const hasTypedOrigin = useTripStore((trip) => trip.origin !== null);
+  return useMemo(() => {
+    if (!plan || !chosen) return { lines: [], pins: [] };
+    const linesOtherThan = (route: Route): Route["line"][] =>
+      plan.routes.filter((other) => other !== route).map((other) => other.line);
+
+    const timePins = plan.routes.map((route, index): MapPin => {
+      const time = formatDuration(route.durationS);
+      return {
+        id: `route-${index}-${time}-${route === chosen}`,
+        at: labelPoint(route.line, linesOtherThan(route)),
+        label: `Route ${index + 1}, ${time}`,
+        face: <TimeBubble time={time} isChosen={route === chosen} />,
+        onTap: () => choose?.(route),
+      };
+    });
+
+    return {
+      lines: [
+        ...linesOtherThan(chosen).flatMap((line) => otherLines(line, colors)),
+        ...routeLines(chosen, colors),
+      ],
+      pins: [
+        ...timePins,
+        ...(hasTypedOrigin ? [originPin(chosen.line[0])] : []),
+        destinationPin(chosen.line[chosen.line.length - 1]),
+      ],
+    };
+  }, [plan, chosen, choose, hasTypedOrigin, colors]);
+}
+
+function TimeBubble({ time, isChosen }: { time: string; isChosen: boolean }): ReactElement {
+  const colors = useColors();
+  const look = isChosen
+    ? { backgroundColor: colors.accent, borderColor: colors.routeCasing }
+    : { backgroundColor: colors.card, borderColor: colors.outline };
+  return (
+    <View collapsable={false} style={styles.target}>
+      <View style={[styles.bubble, look]}>
+        <Text
+          variant="captionStrong"
+          ink={isChosen ? "onTone" : "text"}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {time}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { paddingVertical: 10 },
+  bubble: { paddingHorizontal: 8, paddingVertical: 2, borderWidth: 1, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,30 @@
+import { useMemo } from "react";
+import { COVERAGE_MESSAGE, isCovered } from "@/core/metro/coverage";
+import type { Message } from "@/lib/message";
+import { useMetroStore } from "@/store/metroStore";
+import { usePositionStore } from "@/store/positionStore";
+import { useConnectionMessage } from "./useConnectionMessage";
+import { useResumeDriveMessage } from "./useResumeDriveMessage";
+import { useRiskZonesMessage } from "./useRiskZonesMessage";
+
+const OUTSIDE_COVERAGE: Message = {
+  icon: "earth",
+  tone: "warning",
+  title: "You're outside the covered area",
+  detail: COVERAGE_MESSAGE,
+};
+
+/** The most urgent thing to say in the map's one banner slot. */
+export function useMapMessage(): Message | null {
+  const resumeDrive = useResumeDriveMessage();
+  const connection = useConnectionMessage();
+  const riskZones = useRiskZonesMessage();
+  const coverage = useIsOutsideCoverage() ? OUTSIDE_COVERAGE : null;
+  return resumeDrive ?? connection ?? riskZones ?? coverage;
+}
+
+function useIsOutsideCoverage(): boolean {
+  const coverage = useMetroStore((metro) => metro.manifest?.coverage);
+  const at = usePositionStore((position) => position.fix?.at);
+  return useMemo(() => Boolean(coverage && at && !isCovered(coverage, at)), [coverage, at]);
+}
