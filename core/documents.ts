@@ -13,6 +13,7 @@ export const COLLECTIONS = [
   "reportAuthors",
   "reportVotes",
   "reportPhotos",
+  "reportChanges",
   "pushDevices",
   "alertAreas",
   "activeRoutes",

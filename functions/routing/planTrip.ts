@@ -1,0 +1,62 @@
+import { logger } from "firebase-functions/logger";
+import { ROUTING_TIMEOUT_MS, type RouteRequest } from "@/core/api/routing";
+import { Refusal } from "@/core/refusal";
+import type { RiskLevels } from "@/core/risk/types";
+import { createPlanner } from "@/core/routing/planner";
+import type { Plan, Planner } from "@/core/routing/types";
+import { toPlanInput } from "@/core/trip/planInput";
+import { hasPremium } from "../platform/callers";
+import type { MetroData } from "../platform/metroData";
+import { readRoadReports } from "../reports/roadReports";
+import { readRiskLevels } from "../risk/currentLevels";
+import { readTraffic } from "../traffic/currentTraffic";
+import { readZones } from "../zones/readZones";
+
+let current: { levels: RiskLevels; planner: Planner } | undefined;
+
+export async function planTrip(
+  metro: MetroData,
+  request: RouteRequest,
+  userId: string | null,
+): Promise<Plan> {
+  const deadline = Date.now() + ROUTING_TIMEOUT_MS;
+  const [levels, reports, zones, traffic, mayUseDraft] = await readInTime(
+    Promise.all([
+      readRiskLevels(metro),
+      readRoadReports(),
+      userId === null ? [] : readZones(userId),
+      readTraffic(metro, request.departAt),
+      request.draftZone && userId !== null && hasPremium(userId),
+    ]),
+  );
+  if (request.draftZone && !mayUseDraft) {
+    throw new Refusal("premiumNeeded", "Avoid zones need Ompad Premium.");
+  }
+  return plannerFor(metro, levels).plan({
+    ...toPlanInput(request, zones, reports),
+    traffic,
+    isOutOfTime: () => Date.now() > deadline,
+  });
+}
+
+function plannerFor(metro: MetroData, levels: RiskLevels): Planner {
+  if (current?.levels !== levels) {
+    const { coverage } = metro.manifest();
+    current = { levels, planner: createPlanner({ roads: metro.bytes("roads"), coverage, levels }) };
+    current.planner.tune();
+  }
+  return current.planner;
+}
+
+/** A route that ignored a zone or a report would be worse than none, so a failed read fails it. */
+function readInTime<Value>(reading: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => reject(new Refusal("timedOut", "Finding a route took too long."));
+    const timer = setTimeout(giveUp, ROUTING_TIMEOUT_MS);
+    const fail = (error: unknown): void => {
+      logger.error("Reading zones and reports failed", error);
+      reject(new Refusal("unavailable", "We couldn't check the latest zones and reports."));
+    };
+    reading.then(resolve, fail).finally(() => clearTimeout(timer));
+  });
+}
