@@ -1,0 +1,35 @@
+import { test } from "@playwright/test";
+
+export const TAKES_SCREENSHOTS = process.env.npm_lifecycle_event === "screenshots";
+
+const SIZES = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+
+/** Under `npm run screenshots`, pictures the screen in light and dark at both sizes. */
+export async function capture(page, name) {
+  if (!TAKES_SCREENSHOTS || !name.match(process.env.SCREENSHOT_NAMES ?? "")) return;
+  test.setTimeout(test.info().timeout + 60_000);
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    for (const size of SIZES) {
+      await page.setViewportSize(size);
+      await waitUntilDrawn(page);
+      await page.screenshot({
+        path: `build/screenshots/${name}-${colorScheme}-${size.width}.png`,
+        style: '[data-testid="dev-tab"] { visibility: hidden }',
+      });
+    }
+  }
+}
+
+async function waitUntilDrawn(page) {
+  await page.waitForTimeout(400);
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid="map"]')].every(
+      ({ preview }) => preview.map.loaded() || preview.props().camera.kind === "follow",
+    ),
+  );
+  await page.waitForTimeout(300);
+}
