@@ -1,7 +1,24 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
+// No test may send Google's libraries looking for a cloud machine's credentials.
+process.env.METADATA_SERVER_DETECTION = "none";
+
 // These ship only as ES modules, which Jest has to convert.
-const ES_MODULES = "cheap-ruler|flatbush|flatqueue|supercluster|kdbush|osm-pbf-parser-node|pbf";
+const ES_MODULES = [
+  "@mapbox",
+  "@peculiar",
+  "asn1js",
+  "cheap-ruler",
+  "flatbush",
+  "flatqueue",
+  "kdbush",
+  "osm-pbf-parser-node",
+  "pbf",
+  "potpack",
+  "quickselect",
+  "rbush",
+  "supercluster",
+].join("|");
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -32,7 +49,9 @@ module.exports = {
   // The first test of a file also pays for compiling what it imports.
   testTimeout: 120_000,
   projects: [
-    onNode("unit", ["<rootDir>/**/*.test.ts", "!<rootDir>/tests/**"]),
+    onNode("unit", ["<rootDir>/**/*.test.ts"], {
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/"],
+    }),
     onNode("rules", ["<rootDir>/tests/rules/*.test.ts"]),
     onNode("functions", ["<rootDir>/tests/functions/*.test.ts"], {
       setupFilesAfterEnv: ["<rootDir>/tests/support/ownProject.ts"],

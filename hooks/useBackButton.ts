@@ -1,14 +1,12 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback } from "react";
 import { BackHandler } from "react-native";
+import { useLatest } from "./useLatest";
 
 /** Takes over Android's back button while the caller is mounted on the screen in front. */
 export function useBackButton(onBack: () => void): void {
   // The newest listener wins, so subscribing again on each render would jump the queue.
-  const latest = useRef(onBack);
-  useEffect(() => {
-    latest.current = onBack;
-  });
+  const latest = useLatest(onBack);
 
   useFocusEffect(
     useCallback(() => {
@@ -17,6 +15,6 @@ export function useBackButton(onBack: () => void): void {
         return true;
       });
       return () => subscription.remove();
-    }, []),
+    }, [latest]),
   );
 }

@@ -12,6 +12,7 @@ interface Props {
   kind?: "pushed" | "tab" | "bare";
   title?: string;
   headerAction?: ReactNode;
+  onBack?: () => void;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
   /** Turn off for content that scrolls by itself, which then gets no padding. */
@@ -28,6 +29,7 @@ export function Screen({
   kind = "pushed",
   title,
   headerAction,
+  onBack = goBack,
   footer,
   scrolls = true,
   children,
@@ -42,7 +44,7 @@ export function Screen({
     <View style={[styles.fill, frame]}>
       {kind === "pushed" && (
         <View style={styles.header}>
-          <IconButton label="Back" icon="chevron-back" onPress={goBack} />
+          <IconButton label="Back" icon="chevron-back" onPress={onBack} />
           <Text role="heading" variant="subheading" isCentred style={styles.fill}>
             {title}
           </Text>

@@ -8,18 +8,15 @@ import { createMap, moveCamera } from "./createMap";
 import { forwardEvents } from "./events";
 import { drawAreas, drawLines } from "./overlays";
 import { useOfflineLayer } from "./useOfflineLayer";
+import { useLatest } from "@/hooks/useLatest";
 
 /** The preview's map. It has no traffic layer, which only the phone platforms provide. */
 export function BrowserMap(props: MapProps): ReactElement {
   const { camera, insets = NO_INSETS, areas, lines, pins = [], driver } = props;
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const container = useRef<HTMLDivElement>(null);
-  const latestProps = useRef(props);
+  const latestProps = useLatest(props);
   const [map, setMap] = useState<LibreMap | null>(null);
-
-  useEffect(() => {
-    latestProps.current = props;
-  });
 
   useEffect(() => {
     if (!container.current) return;
@@ -29,7 +26,7 @@ export function BrowserMap(props: MapProps): ReactElement {
       setMap(null);
       created.remove();
     };
-  }, [scheme]);
+  }, [scheme, latestProps]);
 
   const { top, bottom } = insets;
   useEffect(() => void map?.setPadding({ top, bottom, left: 0, right: 0 }), [map, top, bottom]);

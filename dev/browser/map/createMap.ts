@@ -45,6 +45,8 @@ function following({ centre, headingDeg, zoom }: MapCamera & { kind: "follow" })
 }
 
 export function moveCamera(map: LibreMap, camera: MapCamera): void {
+  const isHidden = map.getContainer().clientHeight === 0;
+  if (isHidden) return;
   map.resize();
   if (camera.kind === "follow")
     map.easeTo({ ...following(camera), duration: 1000, easing: (t) => t });

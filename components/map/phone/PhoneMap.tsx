@@ -1,0 +1,76 @@
+import { Fragment, useEffect, useRef, useState, type ReactElement } from "react";
+import { Platform, StyleSheet, type LayoutRectangle } from "react-native";
+import MapView, { type MapPressEvent } from "react-native-maps";
+import { useLatest } from "@/hooks/useLatest";
+import { NO_INSETS, type MapProps } from "@/providers/map";
+import { initialView, measureViewport, moveCamera } from "./camera";
+import { fromLatLng } from "./coordinates";
+import { Areas, Lines, Pin, Pins } from "./layers";
+import { TileLayer } from "./TileLayer";
+
+/** The platform's own map: Apple Maps on iOS and Google Maps on Android. */
+export function PhoneMap(props: MapProps): ReactElement {
+  const { camera, insets = NO_INSETS, driver, offlineTiles } = props;
+  const map = useRef<MapView>(null);
+  const [firstView] = useState(() => initialView(camera));
+  const [isReady, setReady] = useState(false);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+
+  // Google Maps throws if it is padded or asked to fit bounds before it has a size.
+  const canMove = isReady && layout !== null;
+  useEffect(() => {
+    if (canMove && map.current) moveCamera(map.current, camera);
+  }, [canMove, camera]);
+
+  const reportViewport = async (): Promise<void> => {
+    if (!canMove || !map.current) return;
+    props.onViewportChange?.(await measureViewport(map.current, layout, insets));
+  };
+  // A map that opens where it is wanted never moves, and so never comes to rest.
+  const latestReporter = useLatest(reportViewport);
+  useEffect(() => void latestReporter.current(), [latestReporter, isReady, layout]);
+
+  const reportTap = ({ nativeEvent }: MapPressEvent): void => {
+    if (nativeEvent.action !== "marker-press") props.onTap?.(fromLatLng(nativeEvent.coordinate));
+  };
+
+  return (
+    <MapView
+      {...firstView}
+      ref={map}
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      mapPadding={canMove ? { ...insets, left: 0, right: 0 } : undefined}
+      // On iOS the tile layer hides the base map itself.
+      mapType={offlineTiles && Platform.OS === "android" ? "none" : "standard"}
+      showsTraffic={props.showsTraffic}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      onRegionChangeComplete={reportViewport}
+      onRegionChangeStart={() => props.onMoveStart?.()}
+      // Apple Maps reports no drag while it scrolls, so there the touch itself is watched.
+      {...Platform.select({
+        ios: { onTouchMove: props.onPan },
+        default: { onPanDrag: props.onPan },
+      })}
+      onPress={reportTap}
+      // Google Maps reports a tap on one of its own labels apart from other taps.
+      onPoiClick={({ nativeEvent }) => props.onTap?.(fromLatLng(nativeEvent.coordinate))}
+      onLongPress={({ nativeEvent }) => props.onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+    >
+      {/* Apple Maps stacks overlays as they mount, so new tiles remount all that lies on them. */}
+      <Fragment key={offlineTiles?.folder}>
+        {offlineTiles && <TileLayer {...offlineTiles} />}
+        <Areas areas={props.areas} />
+        <Lines lines={props.lines} />
+      </Fragment>
+      <Pins pins={props.pins} />
+      {driver && <Pin key={driver.id} pin={driver} zIndex={props.pins?.length ?? 0} />}
+    </MapView>
+  );
+}
