@@ -1,6 +1,8 @@
+import { AppState } from "react-native";
 import { SECOND_MS } from "@/core/time";
 import type { Services } from "@/providers/services";
 import type { Unsubscribe } from "@/services/backend";
+import type { LocationService } from "@/services/location";
 import type { SharingService } from "@/services/sharing";
 import { currentAccount, useAccountStore } from "@/store/accountStore";
 import { useConnectionStore } from "@/store/connectionStore";
@@ -56,8 +58,23 @@ function runShare(
       onEnded: () => endShare(id),
       onError: showUnlessOffline,
     }),
+    followPermission(location),
     ...(worksInBackground ? [location.keepWatching(showError)] : []),
   ]);
+}
+
+/** The driver may change it in the phone's settings and come back. */
+function followPermission(location: LocationService): Unsubscribe {
+  const check = (): void =>
+    void location
+      .backgroundPermission()
+      .then((worksInBackground) => changeShare({ worksInBackground }), showError);
+  check();
+  const subscription = AppState.addEventListener(
+    "change",
+    (state) => state === "active" && check(),
+  );
+  return () => subscription.remove();
 }
 
 export async function sendStops(sharing: SharingService): Promise<void> {

@@ -45,7 +45,9 @@ svg {
 .floating {
   background: var(--card);
   border-radius: 16px;
-  box-shadow: 0 3px 12px rgb(0 0 0 / 16%);
+  box-shadow:
+    0 0 0 0.5px var(--outline),
+    0 3px 12px rgb(0 0 0 / 16%);
 }
 
 header {

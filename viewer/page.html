@@ -58,7 +58,7 @@
         </svg>
       </div>
       <h1>Sharing ended</h1>
-      <p>This link no longer shows a position. To follow again, ask the driver for a new one.</p>
+      <p>To follow another drive, ask the driver for a new link.</p>
     </main>
     {{script}}
   </body>

@@ -8,10 +8,10 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useColors } from "@/hooks/useColors";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { stopSharing } from "@/hooks/useShareActions";
+import { formatClock } from "@/lib/format";
 import { GUTTER, TOUCH_TARGET } from "@/lib/theme";
 import type { ActiveShare } from "@/store/shareStore";
 import { ShareSheet } from "./ShareSheet";
-import { describeEnd } from "./wording";
 
 export function ShareBar({ share }: { share: ActiveShare }): ReactElement {
   const [isOpen, setOpen] = useState(false);
@@ -34,6 +34,11 @@ export function ShareBar({ share }: { share: ActiveShare }): ReactElement {
       {isOpen && <ShareSheet onClose={() => setOpen(false)} />}
     </View>
   );
+}
+
+function describeEnd({ duration, expiresAt, hasArrived }: ActiveShare): string {
+  const isOpenEnded = duration === "untilArrival" && !hasArrived;
+  return isOpenEnded ? "until you arrive" : `until ${formatClock(expiresAt)}`;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,6 @@ import { stopSharing } from "@/hooks/useShareActions";
 import { useShareStore } from "@/store/shareStore";
 import { ShareSetup } from "./ShareSetup";
 import { ShareStatus } from "./ShareStatus";
-import { describeEnd } from "./wording";
 
 export function ShareSheet({ onClose }: { onClose: () => void }): ReactElement {
   const share = useShareStore((shares) => shares.share);
@@ -28,7 +27,7 @@ export function ShareSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet
       title="Sharing is on"
-      subtitle={`Live ${describeEnd(share)}`}
+      subtitle="Anyone with the link can follow"
       leading={<IconTile icon="radio" tone="success" shape="tile" />}
       onClose={onClose}
     >
