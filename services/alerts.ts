@@ -10,6 +10,7 @@ import {
 } from "@/core/api/alerts";
 import type { Endpoint } from "@/core/api/endpoint";
 import type { LngLat } from "@/core/geo/types";
+import { createTurns } from "@/core/turns";
 import type { Backend } from "./backend";
 
 export interface AlertService {
@@ -22,13 +23,11 @@ export interface AlertService {
 }
 
 export function createAlertService(backend: Backend): AlertService {
-  let lastCall = Promise.resolve();
+  const inTurn = createTurns();
 
   // Calls go one after another, so that a slow "set" can't land after the "clear" that follows it.
   function callInTurn<Request>(endpoint: Endpoint<Request, void>, request: Request): Promise<void> {
-    const call = (): Promise<void> => backend.call(endpoint, request);
-    lastCall = lastCall.then(call, call);
-    return lastCall;
+    return inTurn(() => backend.call(endpoint, request));
   }
 
   return {

@@ -23,17 +23,21 @@ type Sender = Pick<ReportService, "file">;
 /** Sends the queued reports one at a time, whenever there is a chance that they will go. */
 export function startSendingQueue(sender: Sender): Unsubscribe {
   let isSending = false;
-  const tryNow = (): void => {
+  let hasNewChance = false;
+  const tryNow = async (): Promise<void> => {
+    hasNewChance = true;
     if (isSending) return;
     isSending = true;
-    sendQueue(sender)
-      .catch(showError)
-      .finally(() => (isSending = false));
+    while (hasNewChance) {
+      hasNewChance = false;
+      await sendQueue(sender).catch(showError);
+    }
+    isSending = false;
   };
 
   const timer = setInterval(tryNow, RETRY_EVERY_MS);
   const stops = [useReportQueueStore.subscribe(tryNow), useConnectionStore.subscribe(tryNow)];
-  tryNow();
+  void tryNow();
   return () => {
     clearInterval(timer);
     stops.forEach((stop) => stop());

@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { connect, type ClientHttp2Session } from "node:http2";
 import { text } from "node:stream/consumers";
 import { logger } from "firebase-functions/logger";
@@ -71,15 +70,14 @@ async function post(
   headers: Record<string, string | number>,
   payload: object,
 ): Promise<Reply> {
-  const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
   try {
-    const stream = session.request(headers, { signal });
+    let status: number | undefined;
+    const stream = session.request(headers, { signal: AbortSignal.timeout(SEND_TIMEOUT_MS) });
+    stream.on("response", (response) => (status = response[":status"]));
     stream.end(JSON.stringify(payload));
-    const [[response], body] = await Promise.all([
-      once(stream, "response", { signal }),
-      text(stream),
-    ]);
-    return { status: response[":status"], body };
+    const body = await text(stream);
+    if (status === undefined) throw new Error("APNs hung up without answering.");
+    return { status, body };
   } catch (error) {
     // A connection can die unnoticed while the instance sleeps, so the next try opens another.
     session.close();

@@ -7,7 +7,7 @@ import { isLive } from "@/core/reports/lifetime";
 import type { Report } from "@/core/reports/types";
 import { collection, firestore } from "../platform/firebase";
 
-// Everyone who passes a crash reports it at once, and each round of retries lets only some through.
+// When many instances want one report, each round of retries may let only one through.
 const MOST_ATTEMPTS = 25;
 
 const ENDED_MESSAGE = "This report is no longer on the map.";
