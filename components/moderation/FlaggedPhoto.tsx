@@ -14,7 +14,8 @@ export function FlaggedPhoto({ reportId }: { reportId: string }): ReactElement {
       {uri ? (
         // Uncropped, since what was flagged may be at an edge.
         <Image
-          alt="The report's photo"
+          accessible
+          accessibilityLabel="The report's photo"
           source={{ uri }}
           contentFit="contain"
           cachePolicy="none"

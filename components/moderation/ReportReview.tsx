@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ReportMap } from "@/components/reports/ReportMap";
 import { Badge } from "@/components/ui/Badge";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -17,7 +18,6 @@ import { useNow } from "@/hooks/useNow";
 import { formatAge } from "@/lib/format";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 import { FlaggedPhoto } from "./FlaggedPhoto";
-import { ReportSpot } from "./ReportSpot";
 
 export function ReportReview({ report }: { report: Report }): ReactElement {
   const { label, icon, tone } = REPORT_LOOKS[report.type];
@@ -38,7 +38,7 @@ export function ReportReview({ report }: { report: Report }): ReactElement {
         />
       </Section>
       {report.photoUrl !== null && <FlaggedPhoto reportId={report.id} />}
-      <ReportSpot report={report} />
+      <ReportMap report={report} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { Period } from "../risk/period";
 import { findCategory, type Category } from "./categories";
 import { parsePeriod } from "./periods";
 import { remember } from "./remember";
-import { rowPeriodReader } from "./rowPeriod";
+import { groupByPeriod } from "./rowPeriod";
 import { columnOf, type Row, type Table } from "./table";
 import { unfoldMonths } from "./unfoldMonths";
 import { quote } from "./wording";
@@ -47,7 +47,7 @@ function readColumnPerCategory(table: Table): Sheet {
 }
 
 function readRowPerCategory(table: Table): Sheet {
-  const categories = categoriesByRow(table);
+  const entriesAt = entryReader(table);
   const index = columnOf(table.headings, "count");
   if (index < 0) {
     throw new Refusal(
@@ -55,79 +55,63 @@ function readRowPerCategory(table: Table): Sheet {
       "No column holds the counts. Head it Count, or with its period, such as 2025/26.",
     );
   }
-  return dateByRow({ ...table, rows: [...categories.keys()] }, (row) => {
-    const category = categories.get(row);
-    return category ? [{ row, category, cell: row.cells[index] ?? "" }] : [];
-  });
+  return dateByRow(table, (row) => entriesAt(row, index));
 }
 
 function readColumnPerPeriod(table: Table): Sheet {
-  const rows = [...categoriesByRow(table)];
+  const entriesAt = entryReader(table);
   const columns = columnsWith(table.headings, parsePeriod).filter(([index]) =>
-    rows.some(([row]) => row.cells[index]?.trim()),
+    table.rows.some((row) => entriesAt(row, index)[0]?.cell.trim()),
   );
   return {
     periods: columns.map(([, period]) => period),
     entriesIn: (wanted) =>
       columns
         .filter(([, period]) => isSamePeriod(period, wanted))
-        .flatMap(([index]) =>
-          rows.map(([row, category]) => ({ row, category, cell: row.cells[index] ?? "" })),
-        ),
+        .flatMap(([index]) => table.rows.flatMap((row) => entriesAt(row, index))),
     unreadHeadings: table.headings.filter((text) => /\d\d/.test(text) && !parsePeriod(text)),
   };
 }
 
-function dateByRow({ headings, rows }: Table, entriesOf: (row: Row) => Entry[]): Sheet {
-  const periodOf = rowPeriodReader(headings);
-  if (!periodOf) {
-    throw new Refusal(
-      "invalid",
-      "The file doesn't say which months it covers. Add a Period column, with values such as 2025/26.",
-    );
+function dateByRow(table: Table, entriesOf: (row: Row) => Entry[]): Sheet {
+  const dated: { period: Period; rows: Row[] }[] = [];
+  for (const { label, period, rows } of groupByPeriod(table)) {
+    const counted = rows.find((row) => (period || row.station) && entriesOf(row).length > 0);
+    if (!counted) continue;
+    if (!period) {
+      throw new Refusal(
+        "invalid",
+        `Row ${counted.number}: ${quote(label)} isn't a period of whole months, such as 2025/26 or 2026-04.`,
+      );
+    }
+    dated.push({ period, rows });
   }
-  const dated = rows.flatMap((row) => {
-    const { label, period } = periodOf(row.cells);
-    if (period) return { row, period };
-    if (row.station === null) return [];
-    throw new Refusal(
-      "invalid",
-      `Row ${row.number}: ${quote(label)} isn't a period of whole months, such as 2025/26 or 2026-04.`,
-    );
-  });
   return {
-    periods: [...new Set(dated.map(({ period }) => period))],
+    periods: dated.map(({ period }) => period),
     entriesIn: (wanted) =>
       dated
         .filter(({ period }) => isSamePeriod(period, wanted))
-        .flatMap(({ row }) => entriesOf(row)),
+        .flatMap(({ rows }) => rows.flatMap(entriesOf)),
     unreadHeadings: [],
   };
 }
 
-// Some files have a column of groups beside that of categories, so it is found by what it holds.
-function categoriesByRow({ headings, rows }: Table): Map<Row, Category> {
+/** For a table with a row per category. A row of a category that isn't counted has no entry. */
+function entryReader({ headings, rows }: Table): (row: Row, countColumn: number) => Entry[] {
   const categoryNamed = remember(findCategory);
-  const categoriesIn = (index: number): Map<Row, Category> => {
-    const categories = new Map<Row, Category>();
-    for (const row of rows) {
-      const category = categoryNamed(row.cells[index] ?? "");
-      if (category) categories.set(row, category);
-    }
-    return categories;
+  // Some files have a column of groups beside that of categories, so it is found by what it holds.
+  const varieties = headings.map((_heading, index) => {
+    const labels = new Set(rows.map(({ cells }) => cells[index] ?? ""));
+    return [...labels].filter(findCategory).length;
+  });
+  const column = varieties.indexOf(Math.max(...varieties));
+  if (varieties[column] === 0) {
+    throw new Refusal("invalid", "The file names no crime category, such as Murder.");
+  }
+  return (row, countColumn) => {
+    const category = categoryNamed(row.cells[column] ?? "");
+    return category ? [{ row, category, cell: row.cells[countColumn] ?? "" }] : [];
   };
-  const fullest = headings
-    .map((_heading, index) => categoriesIn(index))
-    .reduce((best, next) => (variety(next) > variety(best) ? next : best));
-  if (fullest.size > 0) return fullest;
-  throw new Refusal(
-    "invalid",
-    "The file names no crime category, such as Murder or Common assault.",
-  );
-}
-
-function variety(categories: Map<Row, Category>): number {
-  return new Set(categories.values()).size;
 }
 
 function columnsWith<Value>(

@@ -94,6 +94,10 @@ describe("what is counted", () => {
     expect(langaIn(file)).toBe(120);
   });
 
+  test("a row isn't taken for headings because a count equals one", () => {
+    expect(langaIn(rowPerCategory(["Comp level", "2025"], ["Station", 2025]))).toBe(12 * 2025);
+  });
+
   test("a year that is still running is left out, with a caution", () => {
     const { figures, cautions } = read(rowPerCategory(["2025/26", "2026/27"], [10, 2]));
     expect(figures.crimes.Langa).toBe(120);

@@ -1,8 +1,12 @@
 /** A large file repeats a few thousand labels, so each is worked out once. */
 export function remember<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
+  const known = new Map<string, { value: Value }>();
   return (text) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text) as Value;
+    let answer = known.get(text);
+    if (!answer) {
+      answer = { value: read(text) };
+      known.set(text, answer);
+    }
+    return answer.value;
   };
 }

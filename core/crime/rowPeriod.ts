@@ -1,8 +1,8 @@
+import { Refusal } from "../refusal";
 import type { Period } from "../risk/period";
 import type { Role } from "./headings";
 import { parseMonthInYear, parsePeriod, parseStartAndEnd } from "./periods";
-import { remember } from "./remember";
-import { columnOf } from "./table";
+import { columnOf, type Row, type Table } from "./table";
 
 interface Dating {
   roles: Role[];
@@ -24,21 +24,31 @@ const DATINGS: Dating[] = [
   { roles: ["year"], read: parsePeriod },
 ];
 
-const BETWEEN_CELLS = " · ";
-
-export interface RowPeriod {
+export interface PeriodRows {
   label: string;
   /** Undefined when the label can't be read. */
   period: Period | undefined;
+  rows: Row[];
 }
 
-/** Undefined when no column dates the rows. */
-export function rowPeriodReader(headings: string[]): ((cells: string[]) => RowPeriod) | undefined {
+export function groupByPeriod({ headings, rows }: Table): PeriodRows[] {
   const dating = DATINGS.find(({ roles }) => roles.every((role) => columnOf(headings, role) >= 0));
-  if (!dating) return undefined;
+  if (!dating) {
+    throw new Refusal(
+      "invalid",
+      "The file doesn't say which months it covers. Add a Period column, with values such as 2025/26.",
+    );
+  }
   const columns = dating.roles.map((role) => columnOf(headings, role));
-  const read = remember((label) => ({ label, period: dating.read(...label.split(BETWEEN_CELLS)) }));
-  return (cells) => read(columns.map((column) => cells[column]).join(BETWEEN_CELLS));
+  const groups = new Map<string, PeriodRows>();
+  for (const row of rows) {
+    const cells = columns.map((column) => row.cells[column] ?? "");
+    const label = cells.join(", ");
+    const group = groups.get(label);
+    if (group) group.rows.push(row);
+    else groups.set(label, { label, period: dating.read(...cells), rows: [row] });
+  }
+  return [...groups.values()];
 }
 
 function parsePartOfYear(part: string, year: string): Period | undefined {

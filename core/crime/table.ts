@@ -44,7 +44,7 @@ export function readTables(csv: string): Table[] {
       }
       if (!cells.some(isFilled)) return;
       if (startsTable(cells, earlierHeadings)) {
-        cells.filter(isFilled).forEach((heading) => earlierHeadings.add(heading));
+        cells.filter(hasLetters).forEach((heading) => earlierHeadings.add(heading));
         tables.push({ headings: cells, rows: [], stationOf: stationReader(cells) });
         return;
       }
@@ -89,6 +89,10 @@ function startsTable(cells: string[], earlier: Set<string>): boolean {
 function isHeadingRow(cells: string[]): boolean {
   const words = cells.filter((cell) => isFilled(cell) && !cell.includes("\0"));
   return words.length >= MIN_COLUMNS && words.some((cell) => findRole(cell) === "station");
+}
+
+function hasLetters(cell: string): boolean {
+  return /[a-z]/i.test(cell);
 }
 
 function isFilled(cell: string): boolean {
