@@ -18,18 +18,25 @@ interface Gate {
 
 const waitingActions = new Map<GateScreen, (() => void) | undefined>();
 
-function requireSignIn(action?: () => void): void {
-  if (currentAccount().user) return action?.();
-  waitingActions.set("/sign-in", action);
-  router.navigate("/sign-in");
+function waitAt(pathname: GateScreen, params: Record<string, string>, action?: () => void): void {
+  waitingActions.set(pathname, action);
+  router.navigate({ pathname, params });
 }
 
-function requirePremium(feature?: PremiumFeature, action?: () => void): void {
-  requireSignIn(() => {
-    if (currentAccount().membership === "premium") return action?.();
-    waitingActions.set("/paywall", action);
-    router.navigate({ pathname: "/paywall", params: { feature } });
-  });
+function requireSignIn(action?: () => void): void {
+  if (currentAccount().user) action?.();
+  else waitAt("/sign-in", {}, action);
+}
+
+function requirePremium(feature: PremiumFeature = "zones", action?: () => void): void {
+  switch (currentAccount().membership) {
+    case "premium":
+      return action?.();
+    case "guest":
+      return waitAt("/sign-in", { purpose: "premium" }, () => requirePremium(feature, action));
+    default:
+      return waitAt("/paywall", { feature }, action);
+  }
 }
 
 const GATE: Gate = { requireSignIn, requirePremium };

@@ -42,7 +42,7 @@ async function buy(services: Services, productId: ProductId): Promise<PurchaseOu
     return await redeem(services, result.receipt, { isRestore: false });
   } catch (cause) {
     if (!isRefusal(cause, "unavailable", "timedOut")) throw cause;
-    const message = "You’ve paid, but Ompad couldn’t confirm it yet. Tap Restore purchases.";
+    const message = "You've paid, but Ompad couldn't confirm it yet. Tap Restore purchases.";
     throw new Refusal("unavailable", message, { cause });
   }
 }

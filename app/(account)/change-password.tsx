@@ -32,11 +32,12 @@ export default function ChangePasswordScreen(): ReactElement {
 
   const send = (): void => sending.mutate(user.email);
   return (
-    <Screen footer={<Button label="Send code" isBusy={sending.isPending} onPress={send} />}>
-      <FormHeading title="Confirm it’s you">
-        Before you set a password, we’ll send a code to <Text variant="label">{user.email}</Text>.
+    <Screen>
+      <FormHeading title="Confirm it's you">
+        To set a password, you first need a code sent to <Text variant="label">{user.email}</Text>.
       </FormHeading>
       <ErrorBanner error={sending.error} onRetry={send} />
+      <Button label="Send code" isBusy={sending.isPending} onPress={send} />
     </Screen>
   );
 }

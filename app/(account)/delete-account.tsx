@@ -29,6 +29,13 @@ export default function DeleteAccountScreen(): ReactElement {
   const footer = (
     <>
       <ErrorBanner error={deletion.error} />
+      <TextField
+        label={`Type ${DELETION_WORD} to confirm`}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <Button
         label="Delete my account"
         tone="danger"
@@ -40,13 +47,6 @@ export default function DeleteAccountScreen(): ReactElement {
   return (
     <Screen title={TITLE} footer={footer}>
       <DeletionEffects email={user.email} />
-      <TextField
-        label={`Type ${DELETION_WORD} to confirm`}
-        value={typed}
-        onChangeText={setTyped}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { AddressStep } from "@/components/signIn/AddressStep";
 import { CodeStep } from "@/components/signIn/CodeStep";
@@ -18,6 +19,7 @@ type Step =
 const FIRST_STEP: Step = { name: "address", hasForgotten: false };
 
 export default function SignInScreen(): ReactElement {
+  const purpose = useLocalSearchParams().purpose === "premium" ? "premium" : "signIn";
   const email = useCheckedField(emailSchema);
   const [step, setStep] = useState<Step>(FIRST_STEP);
   const restart = (): void => setStep(FIRST_STEP);
@@ -32,7 +34,7 @@ export default function SignInScreen(): ReactElement {
       return (
         <AddressStep
           email={email}
-          hasForgotten={step.hasForgotten}
+          purpose={step.hasForgotten ? "reset" : purpose}
           onCodeSent={(sentTo) => setStep({ ...step, name: "code", sentTo })}
           onUsePassword={() => setStep({ name: "password" })}
         />

@@ -16,7 +16,7 @@ export const RISK_METHOD: Topic = {
 };
 
 export const RISK_LIMITS: Topic = {
-  title: "What it can’t tell you",
+  title: "What it can't tell you",
   points: [
     {
       heading: "That a route is safe",
@@ -28,7 +28,7 @@ export const RISK_LIMITS: Topic = {
     },
     {
       heading: "What nobody reported",
-      text: "Much crime never reaches the police, and busy precincts score higher than empty ones. Drivers’ reports aren’t verified.",
+      text: "Much crime never reaches the police, and busy precincts score higher than empty ones. Drivers' reports aren't verified.",
     },
   ],
 };
@@ -38,7 +38,7 @@ export const STORED_DATA: Topic = {
   points: [
     {
       heading: "Searches and routes",
-      text: "Our server answers them and doesn’t keep them. Recent searches stay on this phone.",
+      text: "Our server answers them and doesn't keep them. Recent searches stay on this phone.",
     },
     {
       heading: "Your account",
@@ -46,7 +46,7 @@ export const STORED_DATA: Topic = {
     },
     {
       heading: "Reports and votes",
-      text: "Everyone can see a report’s place, note and photo. Other drivers can’t see who filed it or voted on it.",
+      text: "Everyone can see a report's place, note and photo. Other drivers can't see who filed it or voted on it.",
     },
     {
       heading: "Your position",

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Slider } from "@/components/ui/Slider";
@@ -8,18 +8,9 @@ import { GUTTER } from "@/lib/theme";
 
 export function AlertRadiusRow(): ReactElement {
   const { settings, change } = useSettings();
-  const [draggedKm, setDraggedKm] = useState<number | null>(null);
-  const save = (alertRadiusKm: number): void => {
-    change({ alertRadiusKm });
-    setDraggedKm(null);
-  };
   return (
     <View>
-      <Row
-        icon="radio-outline"
-        label="Alert radius"
-        value={`${draggedKm ?? settings.alertRadiusKm} km`}
-      />
+      <Row icon="radio-outline" label="Alert radius" value={`${settings.alertRadiusKm} km`} />
       <View style={styles.slider}>
         <Slider
           label="Alert radius"
@@ -27,8 +18,7 @@ export function AlertRadiusRow(): ReactElement {
           min={MIN_ALERT_RADIUS_KM}
           max={MAX_ALERT_RADIUS_KM}
           step={1}
-          onChange={setDraggedKm}
-          onRelease={save}
+          onChange={(alertRadiusKm) => change({ alertRadiusKm })}
         />
       </View>
     </View>

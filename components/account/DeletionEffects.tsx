@@ -17,7 +17,7 @@ export function DeletionEffects({ email }: { email: string }): ReactElement {
       <Banner
         icon="card"
         tone="warning"
-        title="This doesn’t cancel a subscription"
+        title="This doesn't cancel a subscription"
         detail={`If you have one, cancel it in ${store.name} to stop being charged.`}
         action={{
           label: "Open",

@@ -13,7 +13,7 @@ export function DrivingSettings(): ReactElement {
   return (
     <Section
       title="Driving"
-      footnote="Your speed on main roads feeds live traffic. It is stored without your identity, and never from a trip’s first or last 500 m."
+      footnote="Your speed on main roads feeds live traffic. It is stored without your identity, and never from a trip's first or last 500 m."
     >
       <ToggleRow
         icon="volume-high-outline"

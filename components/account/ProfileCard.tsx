@@ -47,9 +47,9 @@ function GuestCard(): ReactElement {
           <Icon name="person" size={26} ink="muted" />
         </View>
         <View style={styles.words}>
-          <Text variant="subheading">You’re driving as a guest</Text>
+          <Text variant="subheading">Driving as a guest</Text>
           <Text variant="caption" ink="muted">
-            Sign in to report hazards and confirm what other drivers have seen.
+            Sign in to report hazards and vote on reports.
           </Text>
         </View>
       </View>

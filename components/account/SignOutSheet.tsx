@@ -11,7 +11,7 @@ const ASKING = {
 };
 
 const UNREACHABLE = {
-  title: "Can’t reach Ompad",
+  title: "Can't reach Ompad",
   detail:
     "If you sign out now, alerts may reach this phone for a while, and a shared link shows your last position until it runs out.",
   confirmLabel: "Sign out anyway",

@@ -10,7 +10,7 @@ export function SignedOutScreen({ title }: { title: string }): ReactElement {
     <Screen title={title}>
       <EmptyState
         icon="person"
-        title="You’re signed out"
+        title="You're signed out"
         detail="Sign in to see and change your account."
         action={{ label: "Sign in", onPress: requireSignIn }}
       />

@@ -6,8 +6,10 @@ import { Button } from "@/components/ui/Button";
 import { LoadingState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { PLANS, savingPercent, type Product } from "@/core/account/plans";
+import { useColors } from "@/hooks/useColors";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePurchase, type PurchaseControl } from "@/hooks/usePurchase";
+import { GUTTER } from "@/lib/theme";
 import { useServices } from "@/providers/services";
 import { PlanCard } from "./PlanCard";
 import { PurchaseNotice } from "./PurchaseNotice";
@@ -17,7 +19,7 @@ export function Checkout(): ReactElement {
   const products = useQuery({ queryKey: ["products"], queryFn: billing.getProducts });
   const purchase = usePurchase();
   return (
-    <>
+    <View style={[styles.checkout, { borderColor: useColors().outline }]}>
       <PurchaseNotice outcome={purchase.outcome} error={purchase.error} />
       <ErrorBanner error={products.error} onRetry={products.refetch} />
       {products.isPending && <LoadingState label="Getting prices…" />}
@@ -30,7 +32,7 @@ export function Checkout(): ReactElement {
         isDisabled={purchase.isBuying}
         onPress={purchase.restore}
       />
-    </>
+    </View>
   );
 }
 
@@ -71,5 +73,13 @@ function Plans({
 }
 
 const styles = StyleSheet.create({
+  checkout: {
+    gap: 8,
+    marginTop: -8,
+    marginHorizontal: -GUTTER,
+    paddingTop: 12,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   plans: { flexDirection: "row", gap: 8 },
 });

@@ -20,7 +20,7 @@ const OUTCOMES: Partial<Record<PurchaseOutcome, Message>> = {
   nothingActive: {
     icon: "information-circle",
     tone: "warning",
-    title: "This phone’s store account has no active subscription.",
+    title: "This phone's store account has no active subscription.",
   },
 };
 

@@ -8,19 +8,25 @@ import { useServices } from "@/providers/services";
 import { EmailField } from "./EmailField";
 import { FormHeading } from "./FormHeading";
 
+const HOW_IT_WORKS = "We'll e-mail you a code. If you're new here, it creates your account too.";
+
+const HEADINGS = {
+  signIn: { title: "Sign in to Ompad", detail: HOW_IT_WORKS },
+  premium: { title: "Sign in for Premium", detail: HOW_IT_WORKS },
+  reset: {
+    title: "Reset your password",
+    detail: "We'll e-mail you a code, and then you can choose a new password.",
+  },
+};
+
 interface Props {
   email: CheckedField;
-  hasForgotten: boolean;
+  purpose: keyof typeof HEADINGS;
   onCodeSent: (email: string) => void;
   onUsePassword: () => void;
 }
 
-export function AddressStep({
-  email,
-  hasForgotten,
-  onCodeSent,
-  onUsePassword,
-}: Props): ReactElement {
+export function AddressStep({ email, purpose, onCodeSent, onUsePassword }: Props): ReactElement {
   const sending = useMutation({ mutationFn: useServices().auth.sendCode });
   const send = (): void => {
     const address = email.check();
@@ -28,18 +34,11 @@ export function AddressStep({
     sending.mutate(address, { onSuccess: () => onCodeSent(address) });
   };
   return (
-    <Screen footer={<Button label="Send code" isBusy={sending.isPending} onPress={send} />}>
-      {hasForgotten ? (
-        <FormHeading title="Reset your password">
-          We’ll e-mail you a code, and then you can choose a new password.
-        </FormHeading>
-      ) : (
-        <FormHeading title="Sign in to Ompad">
-          We’ll e-mail you a code. If you’re new here, it creates your account too.
-        </FormHeading>
-      )}
+    <Screen>
+      <FormHeading title={HEADINGS[purpose].title}>{HEADINGS[purpose].detail}</FormHeading>
       <ErrorBanner error={sending.error} onRetry={send} />
       <EmailField {...email.props} autoFocus enterKeyHint="send" onSubmitEditing={send} />
+      <Button label="Send code" isBusy={sending.isPending} onPress={send} />
       <Button
         label="Use a password instead"
         icon="key-outline"

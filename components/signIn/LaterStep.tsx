@@ -4,7 +4,6 @@ import { useBackButton } from "@/hooks/useBackButton";
 
 interface Props {
   onBack: () => void;
-  footer?: ReactNode;
   children: ReactNode;
 }
 

@@ -22,10 +22,7 @@ export function NewPasswordStep({ onSaved, onSkip }: Props): ReactElement {
     if (chosen) saving.mutate(chosen, { onSuccess: onSaved });
   };
   return (
-    <LaterStep
-      onBack={onSkip}
-      footer={<Button label="Save password" isBusy={saving.isPending} onPress={save} />}
-    >
+    <LaterStep onBack={onSkip}>
       <FormHeading title="Set a password">
         With one, you can sign in without waiting for an e-mail. A code will always work too.
       </FormHeading>
@@ -37,6 +34,7 @@ export function NewPasswordStep({ onSaved, onSkip }: Props): ReactElement {
         autoComplete="new-password"
         onSubmitEditing={save}
       />
+      <Button label="Save password" isBusy={saving.isPending} onPress={save} />
       <Button label="Not now" kind="plain" size="small" onPress={onSkip} />
     </LaterStep>
   );

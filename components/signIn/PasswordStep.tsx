@@ -31,10 +31,7 @@ export function PasswordStep({ email, onSignedIn, onForgotten, onBack }: Props):
     if (password.check() && address) signingIn.mutate(address);
   };
   return (
-    <LaterStep
-      onBack={onBack}
-      footer={<Button label="Sign in" isBusy={signingIn.isPending} onPress={signIn} />}
-    >
+    <LaterStep onBack={onBack}>
       <FormHeading title="Welcome back">Sign in with the password that you set.</FormHeading>
       <ErrorBanner error={signingIn.error} />
       <EmailField {...email.props} />
@@ -44,6 +41,7 @@ export function PasswordStep({ email, onSignedIn, onForgotten, onBack }: Props):
         autoComplete="current-password"
         onSubmitEditing={signIn}
       />
+      <Button label="Sign in" isBusy={signingIn.isPending} onPress={signIn} />
       <Button label="Forgot your password?" kind="plain" size="small" onPress={onForgotten} />
     </LaterStep>
   );

@@ -6,7 +6,10 @@ import { writeDriver } from "./driverDocuments";
 export type { Login };
 
 /** An account in the emulators that can sign in by password. */
-export async function createLogin(kind: DriverKind, id: string = randomUUID()): Promise<Login> {
+export async function createLogin(
+  kind: DriverKind,
+  id = `driver-${randomUUID().slice(0, 8)}`,
+): Promise<Login> {
   const login = loginOf(id);
   const { email, password } = login;
   await adminAuth.createUser({ uid: id, email, password, emailVerified: true });

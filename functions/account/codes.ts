@@ -32,7 +32,7 @@ const NETWORK_LIMIT: RateLimit = {
 };
 
 const REFUSALS = {
-  wrong: "That code isn't right. Check the latest e-mail and try again.",
+  wrong: "That code isn't right. Use the latest one that we sent.",
   spent: "That was too many wrong tries. Ask for a new code.",
   expired: "That code has expired. Ask for a new one.",
 };

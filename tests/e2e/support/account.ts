@@ -1,13 +1,8 @@
-import { readInbox } from "@/dev/inbox";
+import { mailedCode } from "../../support/accountTraces";
 import { button, expect, openTab } from "./app";
 
 export function field(page, name) {
   return page.getByLabel(name, { exact: true });
-}
-
-export async function mailedCode(email) {
-  const { subject } = (await readInbox()).find(({ to }) => to === email);
-  return subject.match(/\d{6}/)[0];
 }
 
 /** On the sign-in screen, asks for a code. */
@@ -54,7 +49,7 @@ export async function signOut(page) {
   await openSettings(page);
   await button(page, "Sign out").tap();
   await button(page.getByRole("dialog"), "Sign out").tap();
-  await expect(page.getByText("You’re driving as a guest")).toBeVisible();
+  await expect(page.getByText("Driving as a guest")).toBeVisible();
 }
 
 /** All that the app keeps on the phone, as text. The fake store's own record isn't the app's. */
