@@ -7,7 +7,7 @@ import type { PackedArrays } from "../packedArrays";
  */
 export const GRAPH_FORMAT = {
   name: "road graph",
-  version: 1,
+  version: 2,
   arrays: {
     /** Longitude and latitude by turns, in millionths of a degree. */
     nodePoints: Int32Array,
@@ -24,13 +24,24 @@ export const GRAPH_FORMAT = {
     arcBearing: Uint8Array,
     /** How many cells from a trip's ends or obstacles it is still worth trying. -1 against a one-way. */
     arcReach: Int8Array,
-    /** Its traffic stretch. 0 off the main roads. */
+    /** The traffic stretch of each main arc. */
     arcStretch: Uint16Array,
 
+    /**
+     * A run is a length of main road that only side streets join, and that a search may cross in one
+     * step. For each main arc: the last arc of its run, the time and length from its own end to
+     * there, and the reach of the side streets on the way.
+     */
+    runEnd: Uint32Array,
+    runTenths: Uint16Array,
+    runLengthM: Float32Array,
+    runReach: Int8Array,
+
+    /** Edges of main roads come first. */
     edgeLengthM: Float32Array,
     edgeClass: Uint8Array,
     edgeFlags: Uint8Array,
-    edgeLabel: Uint32Array,
+    edgeLabel: Uint16Array,
     edgePrecinct: Uint8Array,
     /** Numbers each private or gated network, such as an estate or a car park. 0 on public roads. */
     edgeEstate: Uint16Array,
@@ -52,7 +63,7 @@ export interface GraphTables {
   labels: RoadLabel[];
   /** Names by `edgePrecinct`. The first is empty, for roads in no precinct. */
   precincts: string[];
-  /** Runs of arcs that turn restrictions forbid. */
+  /** Sequences of arcs that turn restrictions forbid. */
   bannedTurns: number[][];
   /** The level of each precinct when `landmarkCosts` was worked out. */
   landmarkLevels: number[];
@@ -69,7 +80,7 @@ export interface RoadLabel {
 
 export const UNITS_PER_DEGREE = 1e6;
 export const BEARING_STEPS = 256;
-export const EDGES_PER_BOX = 4;
+export const EDGES_PER_BOX = 8;
 
 /** From largest to smallest. A ramp has the class of the road that it serves. */
 export const ROAD_CLASS = {

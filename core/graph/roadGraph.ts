@@ -5,6 +5,7 @@ import {
   EDGE_FLAG,
   EDGES_PER_BOX,
   GRAPH_FORMAT,
+  isMainClass,
   ROAD_CLASS,
   UNITS_PER_DEGREE,
   type GraphArrays,
@@ -34,6 +35,15 @@ export function isFreeway(graph: RoadGraph, arc: number): boolean {
 export function hasFlag(graph: RoadGraph, arc: number, flag: keyof typeof EDGE_FLAG): boolean {
   const flags = graph.edgeFlags[arc >> 1];
   return flags !== 0 && (flags & EDGE_FLAG[flag]) !== 0;
+}
+
+export function mainArcCount(graph: RoadGraph): number {
+  return 2 * graph.edgeClass.filter(isMainClass).length;
+}
+
+/** The arc's traffic stretch, or 0 off the main roads. */
+export function stretchOf({ arcStretch }: RoadGraph, arc: number): number {
+  return arc < arcStretch.length ? arcStretch[arc] : 0;
 }
 
 export function labelOf(graph: RoadGraph, arc: number): RoadLabel {

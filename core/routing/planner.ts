@@ -4,14 +4,19 @@ import { COVERAGE_MESSAGE, isCovered } from "../metro/coverage";
 import { Refusal } from "../refusal";
 import type { RiskLevels } from "../risk/types";
 import { withAlternative } from "./choice/alternative";
-import { assess, quickestOf, type Search } from "./choice/candidate";
-import { findPass, noRouteRefusal, PLAIN_RULES } from "./choice/passes";
+import { quickestOf } from "./choice/candidate";
+import { findPass, noRouteRefusal } from "./choice/passes";
 import { shortlist } from "./choice/shortlist";
 import { sweepLambdas } from "./choice/sweep";
-import { findFreewayOffer, findZoneEffect } from "./choice/whatIf";
+import { searchFor } from "./choice/tripSearch";
+import { findFreewayOffer, topWithoutZones, zoneEffectOf } from "./choice/whatIf";
 import { levelsInOrder } from "./costs/risk";
+import { PLAIN_RULES } from "./costs/rules";
 import { describeRoutes } from "./describe/route";
-import { PathFinder } from "./search/pathFinder";
+import { measureLandmarks } from "./search/landmarks";
+import { LinkTable } from "./search/linkTable";
+import { PathFinder, type SearchTools } from "./search/pathFinder";
+import { TurnBans } from "./search/turnBans";
 import { createTripMaker, type Trip } from "./trip";
 import type { Plan, Planner } from "./types";
 
@@ -26,36 +31,39 @@ export function createPlanner({ roads, coverage, levels }: PlannerData): Planner
   const graph = openRoadGraph(roads);
   const precinctLevels = levelsInOrder(graph.precincts, levels);
   const makeTrip = createTripMaker(graph, precinctLevels);
-  const finder = new PathFinder(graph, precinctLevels);
+  const fitLevels = precinctLevels.every((level, i) => level === graph.landmarkLevels[i]);
+  const tools: SearchTools = {
+    bans: new TurnBans(graph),
+    links: new LinkTable(graph.arcHead.length),
+    landmarks: { costs: graph.landmarkCosts, fitLevels },
+  };
   return {
     plan(input) {
       if (!isCovered(coverage, input.from) || !isCovered(coverage, input.to)) {
         throw new Refusal("outsideCoverage", COVERAGE_MESSAGE);
       }
       const trip = makeTrip(input);
-      return planTrip(trip, (rules) => {
-        const legs = finder.find(trip, rules);
-        return legs && assess(trip, legs);
-      });
+      return planTrip(trip, new PathFinder(trip, tools));
     },
-    tune: () => finder.tune(),
+    tune() {
+      if (tools.landmarks.fitLevels) return;
+      tools.landmarks = { costs: measureLandmarks(graph, precinctLevels), fitLevels: true };
+    },
   };
 }
 
-function planTrip(trip: Trip, search: Search): Plan {
+function planTrip(trip: Trip, finder: PathFinder): Plan {
+  const search = searchFor(trip, finder);
   const plain = search(PLAIN_RULES);
+  finder.focusOnObstacles(plain?.legs ?? []);
+  const unzoned = topWithoutZones(trip, search);
   const pass = findPass(trip, search, trip.zones.items);
   if (!plain || !pass) throw noRouteRefusal(trip, plain);
 
-  const chosen = withAlternative(
-    trip,
-    search,
-    pass.rules,
-    shortlist(sweepLambdas(trip, search, pass)),
-  );
+  const chosen = withAlternative(search, pass.rules, shortlist(sweepLambdas(trip, search, pass)));
   return {
     routes: describeRoutes(trip, chosen, plain, pass.isFallback),
-    zoneEffect: findZoneEffect(trip, search, chosen[0]),
+    zoneEffect: unzoned && zoneEffectOf(trip, chosen[0], unzoned),
     freewayOffer: findFreewayOffer(trip, search, pass.rules, {
       quickest: quickestOf(chosen),
       plain,

@@ -6,7 +6,7 @@ import { Refusal } from "../refusal";
 import type { Leg } from "./leg";
 
 /** Where a trip meets the road, and each leg by which it could leave or reach that place. */
-export interface End {
+interface End {
   at: LngLat;
   legs: Leg[];
 }
@@ -14,6 +14,11 @@ export interface End {
 export interface Origin extends End {
   /** The legs that a moving driver would have to turn round for. */
   backwardArcs: number[];
+}
+
+export interface Destination extends End {
+  /** The nodes at which its legs begin. */
+  nodes: number[];
 }
 
 const MAX_SNAP_M = 1500;
@@ -53,14 +58,14 @@ export function snapOrigin(graph: RoadGraph, point: LngLat, headingDeg?: number)
   };
 }
 
-export function snapDestination(graph: RoadGraph, point: LngLat): End {
+export function snapDestination(graph: RoadGraph, point: LngLat): Destination {
   const spots = bestSpots(graph, point, "destination", ({ arc }) =>
     isFreeway(graph, arc) ? Infinity : 0,
   );
   const legs = spots.flatMap((spot) =>
     arcsAt(graph, spot).map((arc) => ({ arc, fromM: 0, toM: alongArcM(graph, spot, arc) })),
   );
-  return { at: spots[0].at, legs };
+  return { at: spots[0].at, legs, nodes: legs.map(({ arc }) => graph.arcHead[arc ^ 1]) };
 }
 
 /** The nearest spot once handicaps are added, with any others at the same junction. */

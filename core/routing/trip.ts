@@ -4,10 +4,10 @@ import { Refusal } from "../refusal";
 import type { RoadReport } from "../reports/types";
 import { TravelTimes } from "./costs/travelTimes";
 import { findClosuresAtEnds, type ClosuresAtEnds } from "./obstacles/closures";
-import { areasOf, blocksRoad, type ReportArea } from "./obstacles/reportAreas";
+import { areasOf, type ReportArea } from "./obstacles/reportAreas";
 import { ShapeLayer } from "./obstacles/shapeLayer";
 import { Focus } from "./search/focus";
-import { snapDestination, snapOrigin, type End, type Origin } from "./snap";
+import { snapDestination, snapOrigin, type Destination, type Origin } from "./snap";
 import type { PlanInput, ZoneToAvoid } from "./types";
 
 /** One request, placed on the road graph. */
@@ -18,14 +18,13 @@ export interface Trip {
   levels: number[];
   times: TravelTimes;
   origin: Origin;
-  destination: End;
+  destination: Destination;
   /** The estates that hold its ends, whose private roads it may use. */
   estates: number[];
   zones: ShapeLayer<ZoneToAvoid>;
   reports: ShapeLayer<ReportArea>;
   closuresAtEnds: ClosuresAtEnds;
-  /** For each cell, how far off the nearest end or obstacle is. */
-  focus: Int8Array;
+  focus: Focus;
 }
 
 const SAME_PLACE_M = 5;
@@ -34,7 +33,7 @@ const SAME_PLACE_M = 5;
 export function createTripMaker(graph: RoadGraph, levels: number[]): (input: PlanInput) => Trip {
   const zones = new ShapeLayer<ZoneToAvoid>(graph);
   const reports = new ShapeLayer<ReportArea>(graph);
-  const focus = new Focus(graph);
+  const focus = new Focus();
   let knownReports: readonly RoadReport[] = [];
 
   return (input) => {
@@ -50,10 +49,11 @@ export function createTripMaker(graph: RoadGraph, levels: number[]): (input: Pla
     if (!haveSameItems(knownReports, input.reports)) {
       knownReports = [...input.reports];
       reports.replace(knownReports.flatMap(areasOf));
-      focus.setRoadblocks(reports.bounds.filter((_, i) => blocksRoad(reports.items[i])));
+      focus.setReports(reports.items);
     }
 
     const endLegs = [...origin.legs, ...destination.legs];
+    focus.startTrip(graph, endLegs, input.avoidZones);
     return {
       input,
       graph,
@@ -65,7 +65,7 @@ export function createTripMaker(graph: RoadGraph, levels: number[]): (input: Pla
       zones,
       reports,
       closuresAtEnds: findClosuresAtEnds(graph, reports, [origin.at, destination.at]),
-      focus: focus.onTrip(endLegs, zones.bounds),
+      focus,
     };
   };
 }

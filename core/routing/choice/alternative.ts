@@ -1,5 +1,5 @@
-import type { Rules } from "../costs/tripCosts";
-import type { Trip } from "../trip";
+import type { Rules } from "../costs/rules";
+
 import { quickestOf, type Candidate, type Search } from "./candidate";
 import { MAX_ROUTES, shortlist } from "./shortlist";
 
@@ -8,15 +8,10 @@ const MAX_TIME_FACTOR = 1.3;
 const MAX_COST_FACTOR = 1.5;
 
 /** Adds an ordinary alternative to a short list that has room, if there is a sensible one. */
-export function withAlternative(
-  trip: Trip,
-  search: Search,
-  rules: Rules,
-  chosen: Candidate[],
-): Candidate[] {
+export function withAlternative(search: Search, rules: Rules, chosen: Candidate[]): Candidate[] {
   if (chosen.length === MAX_ROUTES) return chosen;
-  const usedArcs = new Uint8Array(trip.graph.arcHead.length);
-  for (const { legs } of chosen) legs.forEach(({ arc }) => (usedArcs[arc] = 1));
+  const usedArcs = new Set<number>();
+  for (const { legs } of chosen) legs.forEach(({ arc }) => usedArcs.add(arc));
   const other = search({ ...rules, usedArcs });
   return other && isSensible(other, chosen) ? shortlist([...chosen, other]) : chosen;
 }

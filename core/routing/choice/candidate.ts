@@ -1,7 +1,7 @@
 import { isFreeway } from "../../graph/roadGraph";
 import { turnTimeS } from "../../graph/turns";
-import { EXPOSURE_PER_KM } from "../costs/risk";
-import type { Rules } from "../costs/tripCosts";
+import { EXPOSURE_PER_KM, POTHOLE_S } from "../costs/risk";
+import type { Rules } from "../costs/rules";
 import { lengthOf, shareOfArc, type Leg } from "../leg";
 import { levelOf, type Trip } from "../trip";
 
@@ -17,8 +17,6 @@ export interface Candidate {
 
 /** The cheapest path of one trip under the given rules, or null if they leave no way. */
 export type Search = (rules: Rules) => Candidate | null;
-
-export const POTHOLE_S = 120;
 
 export function assess(trip: Trip, legs: Leg[]): Candidate {
   const { graph, times, input } = trip;

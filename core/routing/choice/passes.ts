@@ -1,7 +1,6 @@
 import { labelOf } from "../../graph/roadGraph";
 import { Refusal } from "../../refusal";
-import type { Caution } from "../costs/risk";
-import type { Rules } from "../costs/tripCosts";
+import { PLAIN_RULES, type Rules } from "../costs/rules";
 import { closedSpots } from "../obstacles/closures";
 import type { Trip } from "../trip";
 import type { ZoneToAvoid } from "../types";
@@ -14,16 +13,6 @@ export interface Pass {
   isFallback: boolean;
 }
 
-/** What an ordinary navigation app would do. */
-export const PLAIN_RULES: Rules = {
-  caution: "none",
-  stayOnFreeways: false,
-  lambda: 0,
-  zoneRate: () => 0,
-  potholeS: 0,
-  usedArcs: null,
-};
-
 // About three times the cost of a street, so a short trip inside a zone stays short.
 const ENTERED_ZONE_S_PER_M = 0.2;
 const UNAVOIDABLE_ZONE_S_PER_M = 10_000;
@@ -34,12 +23,16 @@ export function findPass(trip: Trip, search: Search, zones: readonly ZoneToAvoid
     .flatMap(({ at }) => trip.zones.containing(at))
     .filter((zone) => zones.includes(zone));
 
-  function rulesFor(caution: Caution, entered: ZoneToAvoid[], otherZoneRate: number): Rules {
+  function rulesFor(
+    caution: Rules["caution"],
+    entered: ZoneToAvoid[],
+    otherZoneRate: number,
+  ): Rules {
     const rates = new Map(
       zones.map((zone) => [zone, entered.includes(zone) ? ENTERED_ZONE_S_PER_M : otherZoneRate]),
     );
     const { stayOnFreeways } = trip.input;
-    return { ...PLAIN_RULES, caution, stayOnFreeways, zoneRate: (zone) => rates.get(zone) ?? 0 };
+    return { ...PLAIN_RULES, caution, stayOnFreeways, zoneRates: rates.size > 0 ? rates : null };
   }
 
   function twoPasses(entered: ZoneToAvoid[]): Pass | null {

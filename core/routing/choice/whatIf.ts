@@ -1,6 +1,6 @@
 import { isFreeway } from "../../graph/roadGraph";
 import { HIGH_RISK } from "../costs/risk";
-import type { Rules } from "../costs/tripCosts";
+import type { Rules } from "../costs/rules";
 import { totalLengthM, type Leg } from "../leg";
 import { levelOf, type Trip } from "../trip";
 import type { Plan } from "../types";
@@ -10,11 +10,13 @@ import { sweepLambdas } from "./sweep";
 
 const MIN_FREEWAY_SAVING_S = 300;
 
-/** Compares the top route with the one that the driver would get with every zone off. */
-export function findZoneEffect(trip: Trip, search: Search, top: Candidate): Plan["zoneEffect"] {
+/** The route that the driver would get with every zone off, or null if they have none. */
+export function topWithoutZones(trip: Trip, search: Search): Candidate | null {
   const pass = trip.zones.items.length > 0 && findPass(trip, search, []);
-  if (!pass) return null;
-  const unzoned = cheapestOf(sweepLambdas(trip, search, pass));
+  return pass ? cheapestOf(sweepLambdas(trip, search, pass)) : null;
+}
+
+export function zoneEffectOf(trip: Trip, top: Candidate, unzoned: Candidate): Plan["zoneEffect"] {
   const entered = trip.zones.crossedBy(top.legs);
   const avoided = trip.zones.crossedBy(unzoned.legs).filter((zone) => !entered.includes(zone));
   if (avoided.length === 0) return null;

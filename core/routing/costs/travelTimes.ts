@@ -1,9 +1,10 @@
 import { isMainClass, ROAD_CLASS } from "../../graph/format";
-import type { RoadGraph } from "../../graph/roadGraph";
+import { stretchOf, type RoadGraph } from "../../graph/roadGraph";
 import type { Traffic } from "../../traffic/types";
 
 // Traffic that stands still moves again, so no speed closes a road.
 const MIN_LIVE_KMH = 3;
+const TENTH = 0.1;
 
 /** How long each arc takes in the given traffic. */
 export class TravelTimes {
@@ -24,23 +25,24 @@ export class TravelTimes {
   }
 
   arcS(arc: number): number {
-    const { graph } = this;
-    const freeFlowS = this.freeFlowS(arc);
+    return this.pieceS(arc, this.graph.arcTenths[arc], this.graph.edgeLengthM[arc >> 1]);
+  }
+
+  /** The time for a piece of the arc's stretch, given its free-flow time and length. */
+  pieceS(arc: number, tenths: number, lengthM: number): number {
     const liveKmh = this.liveKmhOn(arc);
-    if (liveKmh === undefined) return freeFlowS * this.slowdownByClass[graph.edgeClass[arc >> 1]];
-    return Math.max(
-      freeFlowS,
-      (graph.edgeLengthM[arc >> 1] * 3.6) / Math.max(MIN_LIVE_KMH, liveKmh),
-    );
+    if (liveKmh === undefined)
+      return tenths * TENTH * this.slowdownByClass[this.graph.edgeClass[arc >> 1]];
+    return Math.max(tenths * TENTH, (lengthM * 3.6) / Math.max(MIN_LIVE_KMH, liveKmh));
   }
 
   freeFlowS(arc: number): number {
-    return this.graph.arcTenths[arc] * 0.1;
+    return this.graph.arcTenths[arc] * TENTH;
   }
 
   liveKmhOn(arc: number): number | undefined {
     if (this.liveKmh === null) return undefined;
-    const stretch = this.graph.arcStretch[arc];
+    const stretch = stretchOf(this.graph, arc);
     return stretch === 0 ? undefined : this.liveKmh.get(stretch);
   }
 }

@@ -1,5 +1,5 @@
 import { rulerAt } from "../../geo/measure";
-import { labelOf, type RoadGraph } from "../../graph/roadGraph";
+import { labelOf, stretchOf, type RoadGraph } from "../../graph/roadGraph";
 import type { RoadReport } from "../../reports/types";
 import type { RiskLevel } from "../../risk/types";
 import { lengthOf, type Leg } from "../leg";
@@ -28,7 +28,7 @@ export function zoneCrossings({ graph, levels }: Trip, course: Course): ZoneCros
 }
 
 export function stretchesAlong({ graph, times }: Trip, course: Course): Stretch[] {
-  return runsOf(course, (arc) => graph.arcStretch[arc])
+  return runsOf(course, (arc) => stretchOf(graph, arc))
     .filter(({ key }) => key > 0)
     .map(({ key, fromM, toM, legs }) => {
       const lateS = legs.reduce(

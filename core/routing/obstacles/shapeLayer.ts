@@ -2,9 +2,10 @@ import Flatbush from "flatbush";
 import { boundsOf } from "../../geo/bounds";
 import { outlineOf, spansInside, type Outline } from "../../geo/clip";
 import { shapeBounds } from "../../geo/shapes";
-import type { Bounds, LngLat, Shape } from "../../geo/types";
+import type { LngLat, Shape } from "../../geo/types";
 import { CELL_M, createDistanceGrid, FAR_CELLS, markBounds } from "../../graph/cells";
 import { arcLine, type RoadGraph } from "../../graph/roadGraph";
+import { restOfRun } from "../../graph/runs";
 import type { Leg } from "../leg";
 import type { Span } from "../types";
 
@@ -24,11 +25,11 @@ const NARROWEST_CELL_M = 0.98 * CELL_M;
  */
 export class ShapeLayer<Item extends { shape: Shape }> {
   items: readonly Item[] = [];
-  /** The box around each item. */
-  bounds: Bounds[] = [];
+
   private readonly graph: RoadGraph;
   private readonly cellsAway = createDistanceGrid();
   private readonly edgeStates: Uint8Array;
+  private readonly runStates: Uint8Array;
   private readonly overlapsByEdge = new Map<number, Overlap<Item>[]>();
   private readonly outlines = new Map<number, Outline>();
   private index: Flatbush | null = null;
@@ -36,20 +37,23 @@ export class ShapeLayer<Item extends { shape: Shape }> {
   constructor(graph: RoadGraph) {
     this.graph = graph;
     this.edgeStates = new Uint8Array(graph.edgeLengthM.length);
+    this.runStates = new Uint8Array(graph.runEnd.length);
   }
 
   replace(items: readonly Item[]): void {
     this.items = items;
-    this.bounds = items.map(({ shape }) => shapeBounds(shape));
+
     this.index = null;
     this.overlapsByEdge.clear();
     this.outlines.clear();
     if (items.length === 0) return;
 
     this.edgeStates.fill(UNKNOWN);
+    this.runStates.fill(UNKNOWN);
     this.cellsAway.fill(FAR_CELLS);
     this.index = new Flatbush(items.length);
-    for (const bounds of this.bounds) {
+    for (const { shape } of items) {
+      const bounds = shapeBounds(shape);
       this.index.add(...bounds);
       markBounds(this.cellsAway, bounds, MARKED_CELLS);
     }
@@ -60,6 +64,12 @@ export class ShapeLayer<Item extends { shape: Shape }> {
     if (this.index === null) return false;
     const state = this.edgeStates[arc >> 1];
     return (state === UNKNOWN ? this.examine(arc >> 1) : state) === TOUCHED;
+  }
+
+  touchesRestOfRun(arc: number): boolean {
+    if (this.index === null) return false;
+    const state = this.runStates[arc];
+    return (state === UNKNOWN ? this.examineRun(arc) : state) === TOUCHED;
   }
 
   /** The overlaps on the driven part of an arc, in metres from the arc's start. */
@@ -75,10 +85,16 @@ export class ShapeLayer<Item extends { shape: Shape }> {
     return driven;
   }
 
+  alongAll(legs: Leg[]): Overlap<Item>[] {
+    const overlaps: Overlap<Item>[] = [];
+    if (this.index === null) return overlaps;
+    for (const leg of legs) if (this.touches(leg.arc)) overlaps.push(...this.along(leg));
+    return overlaps;
+  }
+
   /** Each item that a path runs through, in the order in which it meets them. */
   crossedBy(legs: Leg[]): Item[] {
-    const touched = legs.filter(({ arc }) => this.touches(arc));
-    return [...new Set(touched.flatMap((leg) => this.along(leg).map(({ item }) => item)))];
+    return [...new Set(this.alongAll(legs).map(({ item }) => item))];
   }
 
   containing(point: LngLat): Item[] {
@@ -88,16 +104,24 @@ export class ShapeLayer<Item extends { shape: Shape }> {
   }
 
   private examine(edge: number): number {
-    this.edgeStates[edge] = this.isWithinRange(edge) && this.findOverlaps(edge) ? TOUCHED : CLEAR;
-    return this.edgeStates[edge];
+    const isInRange = this.isInRange(2 * edge, 2 * edge + 1, this.graph.edgeLengthM[edge]);
+    return (this.edgeStates[edge] = isInRange && this.findOverlaps(edge) ? TOUCHED : CLEAR);
   }
 
-  /** Whether the edge is long enough to get from its one end to a shape and on to its other end. */
-  private isWithinRange(edge: number): boolean {
-    const { arcHead, nodeCell, edgeLengthM } = this.graph;
-    const fromHead = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[2 * edge]]] - 1);
-    const fromTail = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[2 * edge + 1]]] - 1);
-    return edgeLengthM[edge] >= (fromHead + fromTail) * NARROWEST_CELL_M;
+  private examineRun(arc: number): number {
+    const { graph } = this;
+    const isTouched =
+      this.isInRange(arc, graph.runEnd[arc], graph.runLengthM[arc]) &&
+      restOfRun(graph, arc).some((later) => this.touches(later));
+    return (this.runStates[arc] = isTouched ? TOUCHED : CLEAR);
+  }
+
+  /** Whether a road between the ends of two arcs is long enough to go by way of a shape. */
+  isInRange(a: number, b: number, lengthM: number): boolean {
+    const { arcHead, nodeCell } = this.graph;
+    const gapA = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[a]]] - 1);
+    const gapB = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[b]]] - 1);
+    return lengthM >= (gapA + gapB) * NARROWEST_CELL_M;
   }
 
   private findOverlaps(edge: number): boolean {

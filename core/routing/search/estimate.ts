@@ -1,35 +1,30 @@
+import type { Trip } from "../trip";
 import { LANDMARKS, TABLE_LAMBDAS } from "./landmarks";
+import { NONE, type LinkTable } from "./linkTable";
 
-/** A node from which the destination is one last leg away. */
-export interface Goal {
-  node: number;
-  cost: number;
-}
-
-const ROW = LANDMARKS;
 // Stored costs were cut to whole seconds.
 const ROUNDING_S = 1;
 
-/** A cost that no way from a node to the destination can beat, which steers the search. */
+/** A cost that no way from a link's end to the destination can beat, which steers the search. */
 export class Estimate {
   private readonly lower: TableBound;
   private readonly upper: TableBound;
   private readonly upperShare: number;
 
   /** A null λ uses only the table that ignores risk. */
-  constructor(landmarkCosts: Uint16Array, goals: Goal[], lambda: number | null) {
+  constructor(tables: TableBound[], lambda: number | null) {
     const [lower, upper, upperShare] = tablesAround(lambda);
-    this.lower = new TableBound(landmarkCosts, lower, goals);
-    this.upper = new TableBound(landmarkCosts, upper, goals);
+    this.lower = tables[lower];
+    this.upper = tables[upper];
     this.upperShare = upperShare;
   }
 
   /** A cost between two tables' λ is a blend of their costs, so the blend of their bounds holds. */
-  from(node: number): number {
-    const lower = this.lower.from(node);
+  from(link: number): number {
+    const lower = this.lower.from(link);
     return this.upperShare === 0
       ? lower
-      : lower + this.upperShare * (this.upper.from(node) - lower);
+      : lower + this.upperShare * (this.upper.from(link) - lower);
   }
 }
 
@@ -41,35 +36,48 @@ function tablesAround(lambda: number | null): [lower: number, upper: number, upp
   return [upper - 1, upper, (lambda - lambdas[upper - 1]) / (lambdas[upper] - lambdas[upper - 1])];
 }
 
-/** By the triangle inequality, two places are at least as far apart as their costs to a landmark differ. */
-class TableBound {
+/** Two places are at least as far apart as their costs to any landmark differ. */
+export class TableBound {
+  private readonly links: LinkTable;
+  private readonly arcHead: Uint32Array;
+  private readonly table: number;
   private readonly costs: Uint16Array;
-  /** The destination's cost from each landmark, as seen from nodes nearer to it and farther from it. */
-  private readonly fromNearer = new Int32Array(ROW);
-  private readonly fromFarther = new Int32Array(ROW);
+  /** For each landmark, the range of its costs to the nodes that the destination is reached from. */
+  private readonly least: number[] = [];
+  private readonly most: number[] = [];
 
-  constructor(landmarkCosts: Uint16Array, table: number, goals: Goal[]) {
+  constructor(
+    { graph, destination }: Trip,
+    links: LinkTable,
+    landmarkCosts: Uint16Array,
+    table: number,
+  ) {
+    this.links = links;
     const size = landmarkCosts.length / TABLE_LAMBDAS.length;
+    this.arcHead = graph.arcHead;
+    this.table = table;
     this.costs = landmarkCosts.subarray(table * size, (table + 1) * size);
-    for (let i = 0; i < ROW; i++) {
-      let least = Infinity;
-      let most = -Infinity;
-      for (const { node, cost } of goals) {
-        least = Math.min(least, this.costs[node * ROW + i] + Math.floor(cost));
-        most = Math.max(most, this.costs[node * ROW + i] - Math.floor(cost));
-      }
-      this.fromNearer[i] = least - ROUNDING_S;
-      this.fromFarther[i] = most + ROUNDING_S;
+    for (let i = 0; i < LANDMARKS; i++) {
+      const costs = destination.nodes.map((node) => this.costs[node * LANDMARKS + i]);
+      this.least.push(Math.min(...costs) - ROUNDING_S);
+      this.most.push(Math.max(...costs) + ROUNDING_S);
     }
   }
 
-  from(node: number): number {
-    const { costs, fromNearer, fromFarther } = this;
+  from(link: number): number {
+    const { boundsS, lastArc } = this.links;
+    const slot = link * TABLE_LAMBDAS.length + this.table;
+    if (boundsS[slot] === NONE) boundsS[slot] = 1 + this.fromNode(this.arcHead[lastArc[link]]);
+    return boundsS[slot] - 1;
+  }
+
+  private fromNode(node: number): number {
+    const { costs, least, most } = this;
     let bound = 0;
-    for (let i = 0; i < ROW; i++) {
-      const cost = costs[node * ROW + i];
-      if (fromNearer[i] - cost > bound) bound = fromNearer[i] - cost;
-      if (cost - fromFarther[i] > bound) bound = cost - fromFarther[i];
+    for (let i = 0; i < LANDMARKS; i++) {
+      const cost = costs[node * LANDMARKS + i];
+      if (least[i] - cost > bound) bound = least[i] - cost;
+      if (cost - most[i] > bound) bound = cost - most[i];
     }
     return bound;
   }

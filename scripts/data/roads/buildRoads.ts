@@ -1,5 +1,5 @@
-import { GRAPH_FORMAT, type GraphArrays, type GraphTables } from "@/core/graph/format";
-import { openRoadGraph } from "@/core/graph/roadGraph";
+import { GRAPH_FORMAT, type GraphTables } from "@/core/graph/format";
+import type { RoadGraph } from "@/core/graph/roadGraph";
 import { packArrays, packJson } from "@/core/packedArrays";
 import type { Precinct, RiskLevels } from "@/core/risk/types";
 import { levelsInOrder } from "@/core/routing/costs/risk";
@@ -11,6 +11,7 @@ import { inStorageOrder, layOut } from "./layout";
 import { cutAtPrecincts } from "./precinctCuts";
 import { measureReach } from "./reach";
 import { findBannedTurns } from "./restrictions";
+import { findRuns } from "./runs";
 import { numberStretches } from "./stretches";
 
 /** The road graph's file. It routes by any risk levels, and fastest by those given here. */
@@ -23,21 +24,16 @@ export function buildRoads(osm: OsmExtract, precincts: Precinct[], levels: RiskL
   const names = ["", ...precincts.map(({ name }) => name)];
   const landmarkLevels = levelsInOrder(names, levels);
   const tables: GraphTables = { labels, precincts: names, landmarkLevels, bannedTurns: [] };
-  const bare: GraphArrays = {
-    ...arrays,
-    arcReach: new Int8Array(),
-    arcStretch: new Uint16Array(),
-    landmarkCosts: new Uint16Array(),
-    tables: packJson(tables),
-  };
 
-  // The rest is found by travelling the bare graph.
-  const graph = openRoadGraph(packArrays(GRAPH_FORMAT, bare));
+  // The rest is found by travelling the graph, and each step needs only what is there before it.
+  const graph = { ...arrays, ...tables } as RoadGraph;
+  graph.bannedTurns = findBannedTurns(graph, edges, osm.relations);
+  graph.arcReach = measureReach(graph, landmarkLevels);
+  graph.arcStretch = numberStretches(graph);
   return packArrays(GRAPH_FORMAT, {
-    ...arrays,
-    arcReach: measureReach(graph, landmarkLevels),
-    arcStretch: numberStretches(graph),
+    ...graph,
+    ...findRuns(graph),
     landmarkCosts: measureLandmarks(graph, landmarkLevels),
-    tables: packJson({ ...tables, bannedTurns: findBannedTurns(graph, edges, osm.relations) }),
+    tables: packJson({ ...tables, bannedTurns: graph.bannedTurns }),
   });
 }

@@ -1,6 +1,7 @@
-import type { Edge, NodeKey } from "./edges";
+import type { Edge } from "./edges";
 
-type Links = Map<NodeKey, NodeKey[]>;
+/** Each node's neighbours. */
+type Links = (number[] | undefined)[];
 
 /** Drops the islands and one-way traps that a car can't both reach and leave. */
 export function keepConnected(edges: Edge[]): Edge[] {
@@ -14,14 +15,14 @@ export function keepConnected(edges: Edge[]): Edge[] {
  */
 export function numberEstates(edges: Edge[]): number[] {
   const publicNodes = largestNetwork(edges.filter((edge) => edge.isPublic));
-  const inner: Links = new Map();
+  const inner: Links = new Array(nodeCount(edges));
   for (const { from, to } of edges) {
     if (publicNodes.has(from) || publicNodes.has(to)) continue;
-    link(inner, from, to);
-    link(inner, to, from);
+    (inner[from] ??= []).push(to);
+    (inner[to] ??= []).push(from);
   }
 
-  const estateAt = new Map<NodeKey, number>();
+  const estateAt = new Map<number, number>();
   let count = 0;
   return edges.map(({ from, to, isPublic }) => {
     const innerNode = [from, to].find((node) => !publicNodes.has(node));
@@ -34,21 +35,26 @@ export function numberEstates(edges: Edge[]): number[] {
   });
 }
 
+export function nodeCount(edges: Edge[]): number {
+  return edges.reduce((count, { from, to }) => Math.max(count, from + 1, to + 1), 0);
+}
+
 /** The largest set of nodes that can all be driven to from each other. */
-function largestNetwork(edges: Edge[]): Set<NodeKey> {
-  const onward: Links = new Map();
-  const back: Links = new Map();
-  const join = (from: NodeKey, to: NodeKey): void => {
-    link(onward, from, to);
-    link(back, to, from);
-  };
+function largestNetwork(edges: Edge[]): Set<number> {
+  const onward: Links = new Array(nodeCount(edges));
+  const back: Links = new Array(onward.length);
+  const unplaced = new Set<number>();
+  function join(from: number, to: number): void {
+    (onward[from] ??= []).push(to);
+    (back[to] ??= []).push(from);
+    unplaced.add(from);
+  }
   for (const { from, to, road } of edges) {
     if (road.allows.forward) join(from, to);
     if (road.allows.backward) join(to, from);
   }
 
-  const unplaced = new Set(onward.keys());
-  let largest: NodeKey[] = [];
+  let largest: number[] = [];
   for (const seed of unplaced) {
     if (unplaced.size <= largest.length) break;
     const leadingHere = reachedFrom(seed, back);
@@ -59,12 +65,8 @@ function largestNetwork(edges: Edge[]): Set<NodeKey> {
   return new Set(largest);
 }
 
-function reachedFrom(seed: NodeKey, links: Links): Set<NodeKey> {
+function reachedFrom(seed: number, links: Links): Set<number> {
   const reached = new Set([seed]);
-  for (const node of reached) links.get(node)?.forEach((next) => reached.add(next));
+  for (const node of reached) links[node]?.forEach((next) => reached.add(next));
   return reached;
-}
-
-function link(links: Links, from: NodeKey, to: NodeKey): void {
-  links.set(from, [...(links.get(from) ?? []), to]);
 }

@@ -3,24 +3,24 @@ import type { LngLat } from "@/core/geo/types";
 import { isMainClass } from "@/core/graph/format";
 import { roundPoint } from "@/core/graph/roadGraph";
 import type { OsmExtract, Tags } from "../osm";
+import { Numbering } from "./numbering";
 import { barrierOf, delayS, roadOf, type Direction, type Road } from "./tags";
-
-/** An OSM node's id, or a name for a node that the build makes. */
-export type NodeKey = number | string;
 
 export interface Edge {
   wayId: number;
   road: Road;
-  from: NodeKey;
-  to: NodeKey;
+  /** The OSM nodes at its two ends. */
+  osmEnds: [number, number];
+  from: number;
+  to: number;
   line: LngLat[];
   isPublic: boolean;
   delayS: Record<Direction, number>;
 }
 
 const GATE_S = 20;
-// About 30 cm, which halves the points and can't be seen on a map.
-const LINE_TOLERANCE_DEG = 3e-6;
+// About 60 cm, which halves the points and can't be seen on a map.
+const LINE_TOLERANCE_DEG = 6e-6;
 
 /** Cuts every drivable way at its junctions and walls. */
 export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge[] {
@@ -30,21 +30,24 @@ export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge
     return road ? [{ wayId: id, nodeIds, road }] : [];
   });
   const junctions = repeated(roads.flatMap(({ nodeIds }) => nodeIds));
+  const nodes = new Numbering<number | string>();
   const isWall = (id: number): boolean => barrierOf(nodeTags.get(id)) === "wall";
   const isCut = (id: number): boolean => junctions.has(id) || isWall(id);
 
   return roads.flatMap(({ wayId, nodeIds, road }) =>
     runsOf(nodeIds, positions, isCut).map((run, i) => {
+      const osmEnds: Edge["osmEnds"] = [run[0], run[run.length - 1]];
       // Each side of a wall ends at a node of its own, so nothing joins there.
-      const keyOf = (id: number): NodeKey => (isWall(id) ? `wall ${id} ${wayId} ${i}` : id);
+      const [from, to] = osmEnds.map((id) => nodes.of(isWall(id) ? `${id} ${wayId} ${i}` : id));
       const tags = run.map((id) => nodeTags.get(id));
       // Booms on main roads guard level crossings and passes, and normally stand open.
       const isGated = !isMainClass(road.roadClass) && tags.some((t) => barrierOf(t) === "gate");
       return {
         wayId,
         road,
-        from: keyOf(run[0]),
-        to: keyOf(run[run.length - 1]),
+        osmEnds,
+        from,
+        to,
         line: thinned(run.map((id) => positions.get(id) as LngLat)),
         isPublic: !road.isPrivate && !isGated,
         delayS: delaysAlong(tags, isGated ? GATE_S : 0),

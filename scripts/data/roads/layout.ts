@@ -13,10 +13,14 @@ import {
   type RoadLabel,
 } from "@/core/graph/format";
 import { numberEstates } from "./connectivity";
+import { Numbering } from "./numbering";
 import type { PrecinctEdge } from "./precinctCuts";
 import type { Direction } from "./tags";
 
-type RoadArrays = Omit<GraphArrays, "arcReach" | "arcStretch" | "landmarkCosts" | "tables">;
+type RoadArrays = Omit<
+  GraphArrays,
+  "arcReach" | "arcStretch" | `run${string}` | "landmarkCosts" | "tables"
+>;
 
 // Far enough to see past the kink that many roads have at a junction.
 const BEARING_OVER_M = 15;
@@ -30,7 +34,7 @@ export function inStorageOrder(edges: PrecinctEdge[]): PrecinctEdge[] {
 }
 
 export function layOut(edges: PrecinctEdge[]): { arrays: RoadArrays; labels: RoadLabel[] } {
-  const labels = numbered(edges.map(({ road }) => JSON.stringify(road.label)));
+  const labels = new Numbering<string>();
   const bends = edges.map(({ line }) => line.slice(1, -1));
   const arrays = {
     ...layOutNodes(edges),
@@ -43,24 +47,27 @@ export function layOut(edges: PrecinctEdge[]): { arrays: RoadArrays; labels: Roa
     edgeLengthM: Float32Array.from(edges, lengthM),
     edgeClass: Uint8Array.from(edges, ({ road }) => road.roadClass),
     edgeFlags: Uint8Array.from(edges, ({ road }) => road.flags),
-    edgeLabel: labels.numbers,
+    edgeLabel: sixteenBits(
+      "road names",
+      edges.map(({ road }) => labels.of(JSON.stringify(road.label))),
+    ),
     edgePrecinct: Uint8Array.from(edges, ({ precinct }) => precinct),
-    edgeEstate: Uint16Array.from(numberEstates(edges)),
+    edgeEstate: sixteenBits("estates", numberEstates(edges)),
     edgeFirstBend: startsOf(bends),
     bendPoints: Int32Array.from(bends.flat(2), toUnits),
     edgeIndex: new Uint8Array(indexOf(boxedLines(edges)).data as ArrayBuffer),
   };
-  return { arrays, labels: labels.distinct.map((label) => JSON.parse(label)) };
+  return { arrays, labels: labels.values.map((label) => JSON.parse(label)) };
 }
 
 function layOutNodes(
   edges: PrecinctEdge[],
 ): Pick<RoadArrays, "nodePoints" | "nodeCell" | "nodeFirstExit" | "exits" | "arcHead"> {
-  const { numbers: arcHead, distinct: nodes } = numbered(
-    edges.flatMap(({ from, to }) => [to, from]),
-  );
-  const points = new Array<LngLat>(nodes.length);
-  const exits = nodes.map((): number[] => []);
+  // Numbered afresh, so that nodes lie in the order of their edges.
+  const nodes = new Numbering<number>();
+  const arcHead = new Uint32Array(edges.flatMap(({ from, to }) => [nodes.of(to), nodes.of(from)]));
+  const points = new Array<LngLat>(nodes.values.length);
+  const exits = nodes.values.map((): number[] => []);
   arcHead.forEach((node, arc) => {
     const { line } = edges[arc >> 1];
     points[node] = line[arc & 1 ? 0 : line.length - 1];
@@ -73,17 +80,6 @@ function layOutNodes(
     exits: Uint32Array.from(exits.flat()),
     arcHead,
   };
-}
-
-/** Numbers values in the order in which they first appear. */
-function numbered<Value>(values: Value[]): { numbers: Uint32Array; distinct: Value[] } {
-  const known = new Map<Value, number>();
-  const numbers = Uint32Array.from(values, (value) => {
-    const number = known.get(value) ?? known.size;
-    known.set(value, number);
-    return number;
-  });
-  return { numbers, distinct: [...known.keys()] };
 }
 
 /** Where each list starts once they are joined, and then where the last one ends. */
@@ -121,6 +117,12 @@ function bearing(line: LngLat[]): number {
 
 function lengthM({ line }: PrecinctEdge): number {
   return distancesAlongM(line)[line.length - 1];
+}
+
+function sixteenBits(what: string, numbers: number[] | Uint32Array): Uint16Array {
+  if (numbers.some((number) => number > 0xffff))
+    throw new Error(`The map has too many ${what} for the graph.`);
+  return new Uint16Array(numbers);
 }
 
 function toUnits(degrees: number): number {

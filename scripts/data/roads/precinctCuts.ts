@@ -6,6 +6,7 @@ import { shapeBounds } from "@/core/geo/shapes";
 import { roundPoint } from "@/core/graph/roadGraph";
 import type { Precinct } from "@/core/risk/types";
 import type { Span } from "@/core/routing/types";
+import { nodeCount } from "./connectivity";
 import type { Edge } from "./edges";
 
 export interface PrecinctEdge extends Edge {
@@ -28,13 +29,16 @@ export function cutAtPrecincts(edges: Edge[], precincts: Precinct[]): PrecinctEd
   for (const { shape } of precincts) index.add(...shapeBounds(shape));
   index.finish();
 
-  return edges.flatMap((edge, id) => {
+  let nextNode = nodeCount(edges);
+  return edges.flatMap((edge) => {
     const spans = index
       .search(...boundsOf(edge.line))
       .flatMap((i) =>
         spansInside(outlines[i], edge.line).map((span) => ({ precinct: i + 1, ...span })),
       );
-    return cutEdge(edge, id, piecesOf(spans, distancesAlongM(edge.line)[edge.line.length - 1]));
+    const pieces = piecesOf(spans, distancesAlongM(edge.line)[edge.line.length - 1]);
+    if (pieces.length === 1) return { precinct: pieces[0].precinct, ...edge };
+    return cutEdge(edge, pieces, [edge.from, ...pieces.slice(1).map(() => nextNode++), edge.to]);
   });
 }
 
@@ -55,7 +59,7 @@ function piecesOf(spans: PrecinctSpan[], lengthM: number): PrecinctSpan[] {
   return pieces;
 }
 
-function cutEdge(edge: Edge, id: number, pieces: PrecinctSpan[]): PrecinctEdge[] {
+function cutEdge(edge: Edge, pieces: PrecinctSpan[], nodes: number[]): PrecinctEdge[] {
   return pieces.map(({ precinct, fromM, toM }, i) => {
     const isFirst = i === 0;
     const isLast = i === pieces.length - 1;
@@ -64,8 +68,9 @@ function cutEdge(edge: Edge, id: number, pieces: PrecinctSpan[]): PrecinctEdge[]
       precinct,
       ...edge,
       line,
-      from: isFirst ? edge.from : `border ${id} ${i}`,
-      to: isLast ? edge.to : `border ${id} ${i + 1}`,
+      osmEnds: [isFirst ? edge.osmEnds[0] : NaN, isLast ? edge.osmEnds[1] : NaN],
+      from: nodes[i],
+      to: nodes[i + 1],
       delayS: {
         forward: isLast ? edge.delayS.forward : 0,
         backward: isFirst ? edge.delayS.backward : 0,

@@ -1,14 +1,20 @@
 import { columnAndRow, FAR_CELLS } from "@/core/graph/cells";
 import { cheapestTree, type Tree } from "@/core/graph/cheapestTree";
-import { isMainClass } from "@/core/graph/format";
+import { ROAD_CLASS } from "@/core/graph/format";
 import { isDrivable, type RoadGraph } from "@/core/graph/roadGraph";
-import { standingCosts } from "@/core/routing/costs/roadCosts";
+import { standingCosts } from "@/core/routing/costs/standingCosts";
 import { END_RADIUS_CELLS } from "@/core/routing/search/focus";
 
 const SAMPLES = 32;
 // Null ignores risk altogether.
-const LAMBDAS = [null, 0, 150, 600];
-const MARGIN_CELLS = 1;
+const LAMBDAS = [null, 0, 300, 1500];
+// Added to what the samples show. Larger roads are through roads whatever they show.
+const MARGIN_CELLS = {
+  [ROAD_CLASS.tertiary]: 5,
+  [ROAD_CLASS.unclassified]: 2,
+  [ROAD_CLASS.residential]: 1,
+  [ROAD_CLASS.service]: 0,
+};
 // Trees know nothing of whose estate is whose, so this keeps them from cutting through.
 const ESTATE_FACTOR = 5;
 
@@ -34,8 +40,8 @@ export function measureReach(graph: RoadGraph, levels: number[]): Int8Array {
   });
   return Int8Array.from(reach, (seen, arc) => {
     if (!isDrivable(graph, arc)) return -1;
-    const isThroughRoad = isMainClass(graph.edgeClass[arc >> 1]) || seen > END_RADIUS_CELLS;
-    return isThroughRoad ? FAR_CELLS : seen + MARGIN_CELLS;
+    const reachCells = seen + (MARGIN_CELLS[graph.edgeClass[arc >> 1]] ?? FAR_CELLS);
+    return reachCells > END_RADIUS_CELLS ? FAR_CELLS : reachCells;
   });
 }
 

@@ -1,33 +1,41 @@
-import { isMainClass } from "@/core/graph/format";
-import { arcsAfter, hasFlag, isDrivable, type RoadGraph } from "@/core/graph/roadGraph";
+import {
+  arcsAfter,
+  hasFlag,
+  isDrivable,
+  mainArcCount,
+  type RoadGraph,
+} from "@/core/graph/roadGraph";
 import { turnAngleDeg } from "@/core/graph/turns";
+import { throughRoadsAfter } from "./runs";
 
-const STRETCH_M = 700;
+const MIN_STRETCH_M = 400;
+const MAX_STRETCH_M = 1000;
+const MIN_LAST_STRETCH_M = 200;
 const SAME_ROAD_DEG = 45;
 
-/** Follows each main road in each direction, and numbers it in even lengths from 1. */
+/** Follows each main road in each direction and numbers its lengths from 1, ending them at junctions. */
 export function numberStretches(graph: RoadGraph): Uint16Array {
-  const arcStretch = new Uint16Array(graph.arcHead.length);
-  let count = 0;
+  const arcStretch = new Uint16Array(mainArcCount(graph));
+  let stretch = 0;
   for (const road of wholeRoads(graph)) {
-    const roadM = road.reduce((sum, arc) => sum + graph.edgeLengthM[arc >> 1], 0);
-    const parts = Math.max(1, Math.round(roadM / STRETCH_M));
-    let alongM = 0;
+    let leftM = road.reduce((sum, arc) => sum + graph.edgeLengthM[arc >> 1], 0);
+    let startedAtM = leftM;
+    stretch++;
     for (const arc of road) {
-      const lengthM = graph.edgeLengthM[arc >> 1];
-      arcStretch[arc] = count + 1 + Math.floor((parts * (alongM + lengthM / 2)) / (roadM + 1));
-      alongM += lengthM;
+      arcStretch[arc] = stretch;
+      leftM -= graph.edgeLengthM[arc >> 1];
+      const enoughM = throughRoadsAfter(graph, arc).length > 1 ? MIN_STRETCH_M : MAX_STRETCH_M;
+      if (startedAtM - leftM < enoughM || leftM < MIN_LAST_STRETCH_M) continue;
+      startedAtM = leftM;
+      stretch++;
     }
-    count += parts;
   }
   return arcStretch;
 }
 
-/** Every main arc, in runs that go straight on for as long as the road does. */
+/** Every main arc, in chains that go straight on for as long as the road does. */
 function wholeRoads(graph: RoadGraph): number[][] {
-  const arcs = [...graph.arcHead.keys()].filter(
-    (arc) => isMainClass(graph.edgeClass[arc >> 1]) && isDrivable(graph, arc),
-  );
+  const arcs = [...Array(mainArcCount(graph)).keys()].filter((arc) => isDrivable(graph, arc));
   const next = new Map(arcs.map((arc) => [arc, straightOn(graph, arc)]));
   const followers = new Set(next.values());
   const unused = new Set(arcs);

@@ -1,0 +1,45 @@
+import type { ZoneToAvoid } from "../types";
+import { POTHOLE_S } from "./risk";
+import type { Tallies } from "./tallies";
+
+/** All that one search bans and dislikes. */
+export interface Rules {
+  /** How it treats level 3 and incidents. With none, it ignores closures too. */
+  caution: "ban" | "lastResort" | "none";
+  stayOnFreeways: boolean;
+  /** Seconds of driving that one unit of exposure is worth. */
+  lambda: number;
+  /** Seconds for each metre inside the driver's zones. Infinity bans one; one left out is free. */
+  zoneRates: ReadonlyMap<ZoneToAvoid, number> | null;
+  /** The arcs of routes already found, when the search is for a different one. */
+  usedArcs: ReadonlySet<number> | null;
+}
+
+/** What an ordinary navigation app would do. */
+export const PLAIN_RULES: Rules = {
+  caution: "none",
+  stayOnFreeways: false,
+  lambda: 0,
+  zoneRates: null,
+  usedArcs: null,
+};
+
+// Once the ban is lifted, a kilometre of freeway is still better than 100 m more of streets.
+const HIGH_RISK_STREET_S_PER_M = 3;
+const HIGH_RISK_FREEWAY_S_PER_M = 0.25;
+// The quickest search ignores potholes, and the more careful a search is the more it minds them.
+const POTHOLE_S_PER_LAMBDA = 0.2;
+
+/** `time + λ·exposure` and the penalties, in seconds. Infinity is a ban. */
+export function priceOf(tallies: Tallies, row: number, rules: Rules): number {
+  const { caution, stayOnFreeways, lambda } = rules;
+  if (caution === "none") return tallies.effortS[row];
+  const highRiskS =
+    tallies.highRiskStreetM[row] * HIGH_RISK_STREET_S_PER_M +
+    (stayOnFreeways ? 0 : tallies.highRiskFreewayM[row] * HIGH_RISK_FREEWAY_S_PER_M);
+  if ((highRiskS > 0 || tallies.passesIncident[row]) && caution === "ban") return Infinity;
+  const exposure =
+    tallies.streetExposure[row] + (stayOnFreeways ? 0 : tallies.freewayExposure[row]);
+  const potholesS = tallies.potholes[row] * Math.min(POTHOLE_S, lambda * POTHOLE_S_PER_LAMBDA);
+  return tallies.effortS[row] + lambda * exposure + highRiskS + tallies.reportsS[row] + potholesS;
+}
