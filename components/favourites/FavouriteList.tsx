@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { LapsedBanner } from "@/components/premium/LapsedBanner";
@@ -20,6 +20,7 @@ import {
   useFavouriteStore,
   useFavouriteSyncStore,
 } from "@/store/favouriteStore";
+import { EditFavouriteSheet } from "./EditFavouriteSheet";
 import { SortableFavourites } from "./SortableFavourites";
 
 const ADD: Action = { label: "Add a favourite", onPress: () => router.push("/add-favourite") };
@@ -38,34 +39,41 @@ export function FavouriteList(): ReactElement {
 }
 
 function Favourites({ favourites }: { favourites: Favourite[] }): ReactElement {
-  const routeTo = useRouteTo();
   const isPremium = useAccount().membership === "premium";
   const isOnline = useIsOnline();
-  if (isPremium && isOnline) {
-    return (
-      <>
-        <SortableFavourites favourites={favourites} />
-        <Button {...ADD} icon="add" kind="tinted" />
-      </>
-    );
-  }
+  const [edited, setEdited] = useState<Favourite | null>(null);
   return (
     <>
       <LapsedBanner detail="You can drive to your favourites, but not change them." />
-      {isPremium && (
+      {isPremium && !isOnline && (
         <Banner {...OFFLINE} detail="You can change favourites once you're back online." />
       )}
-      <Section>
-        {favourites.map((each) => (
-          <PlaceRow
-            key={each.id}
-            place={toPlace(each)}
-            icon="star"
-            onPress={() => routeTo(toPlace(each))}
-          />
-        ))}
-      </Section>
+      {isPremium && isOnline ? (
+        <>
+          <SortableFavourites favourites={favourites} onEdit={setEdited} />
+          <Button {...ADD} icon="add" kind="tinted" />
+        </>
+      ) : (
+        <ReadOnlyFavourites favourites={favourites} />
+      )}
+      {edited && <EditFavouriteSheet favourite={edited} onClose={() => setEdited(null)} />}
     </>
+  );
+}
+
+function ReadOnlyFavourites({ favourites }: { favourites: Favourite[] }): ReactElement {
+  const routeTo = useRouteTo();
+  return (
+    <Section>
+      {favourites.map((each) => (
+        <PlaceRow
+          key={each.id}
+          place={toPlace(each)}
+          icon="star"
+          onPress={() => routeTo(toPlace(each))}
+        />
+      ))}
+    </Section>
   );
 }
 

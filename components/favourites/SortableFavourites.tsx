@@ -9,16 +9,19 @@ import { useFavouriteActions } from "@/hooks/useFavouriteActions";
 import { useRouteTo } from "@/hooks/useRouteTo";
 import { TYPE } from "@/lib/theme";
 import { DraggableRow } from "./DraggableRow";
-import { EditFavouriteSheet } from "./EditFavouriteSheet";
 
 const TEXT_HEIGHT = TYPE.body.lineHeight + TYPE.caption.lineHeight;
 const ROW_PADDING = 24;
 
-export function SortableFavourites({ favourites }: { favourites: Favourite[] }): ReactElement {
+interface Props {
+  favourites: Favourite[];
+  onEdit: (favourite: Favourite) => void;
+}
+
+export function SortableFavourites({ favourites, onEdit }: Props): ReactElement {
   const routeTo = useRouteTo();
   const { move } = useFavouriteActions();
   const [held, setHeld] = useState<{ id: string; slot: number } | null>(null);
-  const [edited, setEdited] = useState<Favourite | null>(null);
 
   const { fontScale } = useWindowDimensions();
   const rowHeight = ROW_PADDING + TEXT_HEIGHT * Math.min(fontScale, MAX_TEXT_SCALE);
@@ -53,12 +56,11 @@ export function SortableFavourites({ favourites }: { favourites: Favourite[] }):
               label={`Edit ${favourite.name}`}
               icon="ellipsis-horizontal"
               kind="filled"
-              onPress={() => setEdited(favourite)}
+              onPress={() => onEdit(favourite)}
             />
           </PlaceRow>
         </DraggableRow>
       ))}
-      {edited && <EditFavouriteSheet favourite={edited} onClose={() => setEdited(null)} />}
     </Card>
   );
 }

@@ -10,6 +10,8 @@ export interface Reading {
   houseNumber?: string;
   /** Whether words were joined or split to get it. */
   isRespaced?: boolean;
+  /** Whether words were left out as needless, which is wrong for "University of Cape Town". */
+  isShortened?: boolean;
 }
 
 const MAX_WORDS = 10;
@@ -25,11 +27,13 @@ const NEEDLESS_ENDING = new RegExp(
 
 export function readingsOf(query: string, vocabulary: Vocabulary): Reading[] {
   const typed = wordsOf(query).join(" ");
-  const phrases = new Set([typed, typed.replace(NEEDLESS_START, "").replace(NEEDLESS_ENDING, "")]);
-  return [...phrases]
-    .flatMap(withoutFillers)
-    .flatMap((words) => [{ words }, ...asAddress(words)])
-    .flatMap((reading) => [reading, ...respacings(reading, vocabulary)]);
+  const shortened = typed.replace(NEEDLESS_START, "").replace(NEEDLESS_ENDING, "");
+  const read = (phrase: string): Reading[] =>
+    withoutFillers(phrase)
+      .flatMap((words) => [{ words }, ...asAddress(words)])
+      .flatMap((reading) => [reading, ...respacings(reading, vocabulary)]);
+  if (shortened === typed) return read(typed);
+  return [...read(typed), ...read(shortened).map((reading) => ({ ...reading, isShortened: true }))];
 }
 
 function withoutFillers(phrase: string): string[][] {
@@ -77,8 +81,11 @@ function halvesOf(word: string, vocabulary: Vocabulary): string[][] {
   const halves: string[][] = [];
   for (let cut = word.length - 1; cut >= SHORTEST_FIRST_HALF; cut--) {
     const [first, second] = [word.slice(0, cut), word.slice(cut)];
+    if (!isKnown(first)) continue;
     const mayBeUnfinished = isUnknown && vocabulary.hasPrefix(second);
-    if (isKnown(first) && (isKnown(second) || mayBeUnfinished)) halves.push([first, second]);
+    const mayHaveMissedSpaceBar = isUnknown && isKnown(second.slice(1));
+    if (isKnown(second) || mayBeUnfinished) halves.push([first, second]);
+    else if (mayHaveMissedSpaceBar) halves.push([first, second.slice(1)]);
   }
   return halves;
 }

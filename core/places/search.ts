@@ -16,13 +16,14 @@ const POINTS = {
   fit: 50,
   completeness: 18,
   prominence: 24,
-  nearness: 12,
+  nearness: 18,
   knownHouse: 8,
   respaced: -2,
+  shortened: -8,
 };
 /** A result this far behind the best one is noise. */
 const MAX_POINTS_BEHIND = 24;
-const HALF_NEARNESS_M = 3000;
+const HALF_NEARNESS_M = 1500;
 
 const RULER = rulerAt(METRO.centre[1]);
 const STREET = PLACE_KINDS.indexOf("street");
@@ -67,9 +68,10 @@ function toHit(arrays: PlaceArrays, match: LabelMatch, reading: Reading, near?: 
     POINTS.fit * fit +
     POINTS.completeness * completeness +
     (POINTS.prominence * arrays.placeProminences[place]) / PERCENT +
-    POINTS.nearness / (1 + awayM / HALF_NEARNESS_M) +
+    POINTS.nearness / (1 + Math.sqrt(awayM / HALF_NEARNESS_M)) +
     (house === null ? 0 : POINTS.knownHouse) +
-    (reading.isRespaced ? POINTS.respaced : 0);
+    (reading.isRespaced ? POINTS.respaced : 0) +
+    (reading.isShortened ? POINTS.shortened : 0);
   return { place, house, score };
 }
 

@@ -61,7 +61,10 @@ const SUBURB_STREETS = {
 const BLOCK_M = 180;
 
 export function suburbPlaces(): SamplePlace[] {
-  return [CITY_CENTRE, ...SUBURBS].map(([name, at]) => ({ at, tags: { name, place: "suburb" } }));
+  return [CITY_CENTRE, ...SUBURBS].map(([name, at]) => ({
+    at,
+    tags: { name, place: "suburb", notable: "yes" },
+  }));
 }
 
 export function streetGrids(): SampleRoad[] {

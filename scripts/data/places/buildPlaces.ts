@@ -15,7 +15,7 @@ import { buildSuburbs, suburbEntries } from "./suburbs";
 import { buildVenues, venueEntry } from "./venues";
 
 const BUSY_STREET = { venues: 50, prominence: 0.3 };
-const UNCOVERED_PROMINENCE_FACTOR = 0.7;
+const UNCOVERED_PROMINENCE_FACTOR = 0.8;
 
 /** The place index: suburbs, streets with their houses, venues, and the country's other towns. */
 export function buildPlaces(osm: OsmExtract, coverage: Area): Uint8Array {

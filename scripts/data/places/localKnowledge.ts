@@ -12,7 +12,7 @@ export const ENTRANCES: [name: string, address: string, at: LngLat][] = [
   ["Kirstenbosch Botanical Gardens", "Rhodes Drive, Newlands", [18.4349, -33.9897]],
   ["Table Mountain Aerial Cableway", "Tafelberg Road", [18.4029, -33.9479]],
   ["Table Mountain National Park", "Kloof Nek", [18.3951, -33.9402]],
-  ["Lion's Head", "Signal Hill Road", [18.3949, -33.9367]],
+  ["Lion's Head", "Signal Hill Drive", [18.3949, -33.9367]],
   ["Castle of Good Hope", "Castle Street, City Centre", [18.4267, -33.9251]],
   ["Parliament of South Africa", "Plein Street, City Centre", [18.4199, -33.9273]],
   ["Muizenberg Beach", "Beach Road, Muizenberg", [18.4706, -34.108]],
@@ -58,6 +58,7 @@ export const SPELLINGS = new Map([
 export const MISSING_SUBURBS: [name: string, at: LngLat][] = [
   ["Big Bay", [18.4595, -33.7917]],
   ["Camps Bay", [18.3785, -33.9515]],
+  ["Clovelly", [18.4295, -34.1265]],
   ["Fish Hoek", [18.4285, -34.1365]],
   ["Gordon's Bay", [18.869, -34.158]],
   ["Kalk Bay", [18.4493, -34.1264]],
