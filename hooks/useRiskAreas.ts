@@ -13,6 +13,7 @@ const LOOKS: Record<RiskLevel, { fillOpacity: number; strokeWidth: number }> = {
   3: { fillOpacity: 0.26, strokeWidth: 2 },
 };
 const STROKE_OPACITY = 0.8;
+const HIGHLIGHT_WIDTH = 3.5;
 
 export function useRiskAreas(): MapArea[] {
   const zones = useRiskStore((risk) => risk.zones);
@@ -21,6 +22,16 @@ export function useRiskAreas(): MapArea[] {
     () => [...zones].sort((a, b) => a.level - b.level).flatMap((zone) => areasOf(zone, colors)),
     [zones, colors],
   );
+}
+
+/** Drawn over a tapped zone, to show which precinct its card describes. */
+export function useZoneHighlight(zone: RiskZone | undefined): MapArea[] | undefined {
+  const colors = useColors();
+  return useMemo(() => zone && areasOf(zone, colors).map(highlighted), [zone, colors]);
+}
+
+function highlighted(area: MapArea): MapArea {
+  return { ...area, id: `${area.id}-highlight`, strokeWidth: HIGHLIGHT_WIDTH };
 }
 
 function areasOf({ id, polygon, level }: RiskZone, colors: Colors): MapArea[] {

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { levelChanges, type ImportPreview, type PrecinctPreview } from "@/core/crime/preview";
+import { METRO } from "@/core/metro/metro";
 
 interface Props {
   fileName: string;
@@ -66,7 +67,13 @@ function PrecinctRow({ name, crimes, level, currentLevel }: PrecinctPreview): Re
       <LevelMark level={level} />
     </View>
   );
-  return <Row label={name} detail={`${crimes} crimes`} trailing={levels} />;
+  return (
+    <Row
+      label={name}
+      detail={`${crimes.toLocaleString(METRO.language)} crimes`}
+      trailing={levels}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

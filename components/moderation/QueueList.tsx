@@ -5,19 +5,31 @@ import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
+import { messageFor } from "@/core/refusal";
 import type { Report } from "@/core/reports/types";
 import { useModerationQueue } from "@/hooks/useModerationQueue";
+import { formatAge } from "@/lib/format";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 
-const NOTE_OPENING_LENGTH = 60;
+const NOTE_OPENING_WORDS = 12;
 
 export function QueueList(): ReactElement {
-  const { data: reports, error, refetch } = useModerationQueue();
-  const problem = <ErrorBanner error={error} onRetry={refetch} />;
-  if (!reports) return error ? problem : <LoadingState label="Loading flagged reports" />;
+  const { data: reports, dataUpdatedAt, error, refetch } = useModerationQueue();
+  if (!reports && error) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="danger"
+        title="The queue didn't load"
+        detail={messageFor(error)}
+        action={{ label: "Retry", onPress: refetch }}
+      />
+    );
+  }
+  if (!reports) return <LoadingState label="Loading flagged reports" />;
   return (
     <>
-      {problem}
+      <ErrorBanner error={error} onRetry={refetch} />
       {reports.length === 0 ? (
         <EmptyState
           icon="checkmark-done"
@@ -31,7 +43,7 @@ export function QueueList(): ReactElement {
           footnote="They stay off the map and out of routes until you decide."
         >
           {reports.map((report) => (
-            <QueueRow key={report.id} report={report} />
+            <QueueRow key={report.id} report={report} now={dataUpdatedAt} />
           ))}
         </Section>
       )}
@@ -39,21 +51,25 @@ export function QueueList(): ReactElement {
   );
 }
 
-function QueueRow({ report: { id, type, note, flags } }: { report: Report }): ReactElement {
+interface RowProps {
+  report: Report;
+  now: number;
+}
+
+function QueueRow({ report: { id, type, note, createdAt }, now }: RowProps): ReactElement {
   const { label, icon, tone } = REPORT_LOOKS[type];
   return (
     <Row
       leading={<IconTile icon={icon} tone={tone} />}
-      label={label}
-      detail={openingOf(note)}
-      value={`${flags} flags`}
+      label={`${label} · ${formatAge(createdAt, now)}`}
+      detail={openingOf(note) || "No note"}
       onPress={() => router.push({ pathname: "/flagged-report", params: { id } })}
     />
   );
 }
 
 function openingOf(note: string): string {
-  const characters = [...note.replace(/\s+/g, " ")];
-  const ending = characters.length > NOTE_OPENING_LENGTH ? "…" : "";
-  return characters.slice(0, NOTE_OPENING_LENGTH).join("").trim() + ending || "No note";
+  const words = note.split(/\s+/);
+  const opening = words.slice(0, NOTE_OPENING_WORDS).join(" ");
+  return words.length > NOTE_OPENING_WORDS ? `${opening}…` : opening;
 }

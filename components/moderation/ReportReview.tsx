@@ -37,8 +37,8 @@ export function ReportReview({ report }: { report: Report }): ReactElement {
           label={`Still there: ${report.confirmations} · Gone: ${report.dismissals}`}
         />
       </Section>
-      {report.photoUrl !== null && <FlaggedPhoto reportId={report.id} />}
       <ReportMap report={report} />
+      {report.photoUrl !== null && <FlaggedPhoto reportId={report.id} />}
     </Screen>
   );
 }

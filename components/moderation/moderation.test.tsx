@@ -51,7 +51,7 @@ describe("the queue", () => {
   test("keeps a report open, with the reason, when a ruling fails", async () => {
     const queue = [aReport({ status: "hidden", flags: 3 })];
     await openModeration({ listQueue: async () => queue, rule: failOnceThenGive() });
-    await press("Incident", "Restore");
+    await press(/^Incident/, "Restore");
     expect(screen.getByRole("alert")).toHaveTextContent(UNREACHABLE.message);
     expect(screen.getByRole("button", { name: "Restore" })).toBeEnabled();
   });

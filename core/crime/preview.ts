@@ -1,8 +1,9 @@
 import { levelsFrom, ratePrecincts } from "../risk/levels";
 import { describePeriod } from "../risk/period";
 import type { CrimeFigures, Precinct, RiskLevel } from "../risk/types";
+import { listOf } from "../wording";
 import type { CrimeFile } from "./readCrimeFile";
-import { describeYear, listOf } from "./wording";
+import { describeYear, MOST_NAMED } from "./wording";
 
 /** Real totals move far less than this from year to year. */
 const SUSPICIOUS_FACTOR = 2;
@@ -59,7 +60,7 @@ function compare(next: CrimeFigures, current: CrimeFigures): string[] {
     return factor > SUSPICIOUS_FACTOR || factor < 1 / SUSPICIOUS_FACTOR;
   });
   if (jumps.length > 0) {
-    cautions.push(`Check ${listOf(jumps)}: under half or over double the crimes now counted.`);
+    cautions.push(`Check ${listOf(jumps, MOST_NAMED)}: the total has more than halved or doubled.`);
   }
   return cautions;
 }

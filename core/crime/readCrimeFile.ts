@@ -2,13 +2,14 @@ import { METRO } from "../metro/metro";
 import { Refusal } from "../refusal";
 import { describePeriod, monthAt, type Month, type Period } from "../risk/period";
 import type { CrimeFigures } from "../risk/types";
+import { listOf } from "../wording";
 import { CATEGORIES } from "./categories";
 import { readSheet, type Entry, type Sheet } from "./entries";
 import { findLatestYear } from "./latestYear";
 import { PRECINCT_NAMES, stationsOpenIn } from "./stations";
 import { readTables } from "./table";
 import { stationsIn, sum, tallyPrecincts } from "./tally";
-import { describeYear, listOf, quote } from "./wording";
+import { describeYear, MOST_NAMED, quote } from "./wording";
 
 export interface CrimeFile {
   figures: CrimeFigures;
@@ -33,7 +34,8 @@ export function readCrimeFile(csv: string, now: number): CrimeFile {
   const totalOf = (name: string): number => sum(crimesByPart.map((crimes) => crimes[name]));
   // Publishers fill in zeros for the years before a station opened.
   const empty = PRECINCT_NAMES.filter((name) => totalOf(name) === 0);
-  if (empty.length > 0) throw wouldLookSafe(year, `every figure for ${listOf(empty)} is 0`);
+  if (empty.length > 0)
+    throw wouldLookSafe(year, `Every figure for ${listOf(empty, MOST_NAMED)} is 0`);
 
   const crimes = Object.fromEntries(PRECINCT_NAMES.map((name) => [name, totalOf(name)]));
   return {
@@ -51,22 +53,28 @@ function requireNothingMissing(year: Period, entries: Entry[]): void {
     ...CATEGORIES.filter((category) => !categories.has(category)),
   ];
   if (missing.length === 0) return;
-  throw wouldLookSafe(year, `${listOf(missing)} ${missing.length === 1 ? "is" : "are"} missing`);
+  throw wouldLookSafe(
+    year,
+    `${listOf(missing, MOST_NAMED)} ${missing.length === 1 ? "is" : "are"} missing`,
+  );
 }
 
 function wouldLookSafe(year: Period, problem: string): Refusal {
   return new Refusal(
     "invalid",
-    `In the file's latest 12 months, ${describeYear(year)}, ${problem}. That would make an area look safer than it is.`,
+    `${problem} in the file's latest 12 months, ${describeYear(year)}. That would make an area look safer than it is.`,
   );
 }
 
 function leftOut({ periods, unreadHeadings }: Sheet, thisMonth: Month): string[] {
   const running = periods.filter(({ last }) => last >= thisMonth).map(describePeriod);
   const cautions: string[] = [];
-  if (running.length > 0) cautions.push(`Left out as not yet over: ${listOf(running)}.`);
+  if (running.length > 0)
+    cautions.push(`Left out as not yet over: ${listOf(running, MOST_NAMED)}.`);
   if (unreadHeadings.length > 0) {
-    cautions.push(`Left out as naming no period: ${listOf(unreadHeadings.map(quote))}.`);
+    cautions.push(
+      `Left out as naming no period: ${listOf(unreadHeadings.map(quote), MOST_NAMED)}.`,
+    );
   }
   return cautions;
 }

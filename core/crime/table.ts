@@ -1,10 +1,11 @@
 import { parse } from "papaparse";
 import { Refusal } from "../refusal";
+import { listOf } from "../wording";
 import { findRole, type Role } from "./headings";
 import { simplifyName } from "./names";
 import { remember } from "./remember";
 import { findStation, isMetroProvince } from "./stations";
-import { listOf, quote } from "./wording";
+import { quote } from "./wording";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const MAX_TITLE_CHARACTERS = 100_000;

@@ -1,11 +1,12 @@
 import { Refusal } from "../refusal";
 import { describePeriod, type Period } from "../risk/period";
 import type { CrimeFigures } from "../risk/types";
+import { listOf } from "../wording";
 import { CATEGORIES, type Category } from "./categories";
 import { parseCount } from "./counts";
 import type { Entry } from "./entries";
 import { PRECINCT_NAMES, precinctOf, stationsOpenIn } from "./stations";
-import { listOf, quote } from "./wording";
+import { quote } from "./wording";
 
 /** Each precinct's crimes in one of the file's periods. */
 export function tallyPrecincts(period: Period, entries: Entry[]): CrimeFigures["crimes"] {

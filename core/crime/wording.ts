@@ -1,15 +1,8 @@
 import { describePeriod, MONTH_NAMES, MONTHS_IN_YEAR, yearOf, type Period } from "../risk/period";
 
-const MOST_LISTED = 5;
+/** A longer list ends in "and 9 more". */
+export const MOST_NAMED = 12;
 const MOST_QUOTED_CHARACTERS = 40;
-
-/** Such as "Langa, Nyanga and Delft". A long list ends in "and 9 more". */
-export function listOf(names: string[]): string {
-  const extra = names.length - MOST_LISTED;
-  const items = extra > 1 ? [...names.slice(0, MOST_LISTED), `${extra} more`] : names;
-  if (items.length === 1) return items[0];
-  return `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`;
-}
 
 export function quote(cell: string): string {
   return `“${cell.trim().slice(0, MOST_QUOTED_CHARACTERS)}”`;

@@ -13,6 +13,7 @@ const PATIENCE_MS = 2 * SECOND_MS;
 
 // Each instance keeps the fresh samples, and asks only for those that arrived since it last did.
 const samples = new Map<string, SpeedSample>();
+let medians: Traffic["liveKmh"] = new Map();
 let newestReceived = Timestamp.fromMillis(0);
 let catchingUp: Promise<Traffic["liveKmh"]> | undefined;
 
@@ -45,8 +46,15 @@ async function catchUp(metro: MetroData, now: number): Promise<Traffic["liveKmh"
       samples.set(arrival.id, fromDocument(arrival));
     }
   }
-  for (const [id, { expiresAt }] of samples) {
+  const forgotten = forgetStale(now);
+  if (arrivals.size + forgotten > 0) medians = medianSpeeds(samples.values(), now);
+  return medians;
+}
+
+function forgetStale(now: number): number {
+  const before = samples.size;
+  samples.forEach(({ expiresAt }, id) => {
     if (expiresAt <= now) samples.delete(id);
-  }
-  return medianSpeeds(samples.values(), now);
+  });
+  return before - samples.size;
 }

@@ -3,10 +3,11 @@ import { adminFirestore } from "@/dev/admin";
 import { deleteReports, storeReports } from "@/dev/seed/reportDocuments";
 import { restorePublishedZones } from "@/dev/seed/riskZones";
 import { fileWithTotals } from "../support/crimeFiles";
-import { SPOT } from "../support/reports";
 import { button, expect, test } from "./support/app";
 import { drawn } from "./support/map";
 import { capture } from "./support/screenshots";
+
+const SPOT = [18.4712, -33.9625];
 
 const row = (page, name) => page.getByRole("button", { name });
 

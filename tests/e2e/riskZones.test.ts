@@ -17,8 +17,7 @@ async function restartWithoutServer(page) {
 test("tapping a zone names its precinct, level, period and source", async ({ openApp }) => {
   const { page } = await openApp();
   await expect(key(page)).toBeVisible();
-  await panTo(page, IN_LANGA, 10.5);
-  await capture(page, "risk-map");
+  await panTo(page, IN_LANGA, 11);
   await tapMap(page, IN_LANGA);
   await expect(page.getByRole("dialog")).toContainText(
     /Langa.*Level 3.*July 2025 to June 2026.*South African Police Service/,

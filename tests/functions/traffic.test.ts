@@ -1,14 +1,16 @@
 import { Query } from "firebase-admin/firestore";
 import { logger } from "firebase-functions/logger";
+import { planRoute } from "@/core/api/routing";
 import { contributeSpeeds } from "@/core/api/traffic";
 import { SPEED_LIFE_MS } from "@/core/traffic/liveSpeeds";
 import { collection } from "@/functions/platform/firebase";
+import { routingFunctions } from "@/functions/routing";
 import { trafficFunctions } from "@/functions/traffic";
 import { readTraffic } from "@/functions/traffic/currentTraffic";
 import { slotOf, storeSpeeds } from "@/functions/traffic/storeSpeeds";
 import { callerOf, driver, metro } from "../support/functions";
 
-const call = callerOf(trafficFunctions(metro));
+const call = callerOf({ ...trafficFunctions(metro), ...routingFunctions(metro) });
 
 // The reader remembers samples, so each test has a stretch of its own.
 let stretchId = 0;
@@ -35,6 +37,21 @@ async function liveKmh(roads = metro) {
 test("three drivers' speeds give the stretch their median", async () => {
   await sendFromDifferentDrivers(10, 90, 20);
   expect(await liveKmh()).toBe(20);
+});
+
+test("speeds on one of a route's stretches turn its typical traffic live", async () => {
+  const trip = {
+    from: [18.4652, -33.981],
+    to: [18.4241, -33.9249],
+    departAt: 0,
+    stayOnFreeways: false,
+    ignoredZoneIds: [],
+  };
+  const topRoute = async () => (await call(planRoute, trip)).routes[0];
+  const before = await topRoute();
+  stretchId = before.stretches.at(-1).id;
+  await sendFromDifferentDrivers(40, 40, 40);
+  expect([before.traffic, (await topRoute()).traffic]).toEqual(["typical", "live"]);
 });
 
 test("one driver can't supply all three", async () => {
