@@ -16,7 +16,8 @@ export function EndField({ field, draft }: { field: TripField; draft: TripDraft 
   const colors = useColors();
   const input = useRef<TextInput>(null);
   const isActive = draft.field === field;
-  const text = (isActive ? draft.typed : null) ?? draft.ends[field]?.name ?? "";
+  const typed = isActive ? draft.typed : null;
+  const text = typed ?? draft.ends[field]?.name ?? "";
   const isOwnPosition = field === "from" && !isActive && draft.hasPosition;
 
   useEffect(() => {
@@ -39,7 +40,8 @@ export function EndField({ field, draft }: { field: TripField; draft: TripDraft 
         placeholderTextColor={isOwnPosition ? colors.accent : colors.muted}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         autoFocus={isActive}
-        selectTextOnFocus
+        // Android selects at the next layout, which in an empty field would catch the first letter.
+        selectTextOnFocus={typed === null && text !== ""}
         onFocus={() => draft.focus(field)}
         onChangeText={draft.type}
         style={[styles.input, { color: colors.text }]}

@@ -10,6 +10,8 @@ import {
 } from "@/core/places/format";
 import { houseNumberCode } from "@/core/places/houseNumbers";
 import { PLACE_KINDS } from "@/core/places/types";
+import { Numbering } from "../roads/numbering";
+import { startsOf } from "../startsOf";
 import { boundsTree } from "./boundsTree";
 import type { Entry } from "./entry";
 import { buildLabels } from "./labels";
@@ -30,14 +32,15 @@ export function packPlaces(unsorted: Entry[]): Uint8Array {
 }
 
 function packEntries(entries: Entry[]): Section<"text" | "place"> {
-  const texts = [...new Set(entries.flatMap(({ name, address }) => [name, address]))];
-  const idOf = numbering(texts);
-  const encoded = texts.map((text) => strToU8(text));
+  const texts = new Numbering<string>();
+  const placeNames = Uint32Array.from(entries, ({ name }) => texts.of(name));
+  const placeAddresses = Uint32Array.from(entries, ({ address }) => texts.of(address));
+  const encoded = texts.values.map((text) => strToU8(text));
   return {
     textStarts: startsOf(encoded),
     textBytes: Buffer.concat(encoded),
-    placeNames: Uint32Array.from(entries, ({ name }) => idOf(name)),
-    placeAddresses: Uint32Array.from(entries, ({ address }) => idOf(address)),
+    placeNames,
+    placeAddresses,
     placePoints: packPoints(entries.map(({ at }) => at)),
     placeKinds: Uint8Array.from(entries, ({ kind }) => PLACE_KINDS.indexOf(kind)),
     placeProminences: packPercents(entries.map(({ prominence }) => prominence)),
@@ -48,10 +51,11 @@ function packLabels(entries: Entry[]): Section<"vocabulary" | "word" | "label"> 
   const labels = buildLabels(entries);
   const labelWords = labels.flatMap(({ words }) => words);
   const vocabulary = [...new Set(labelWords.map(({ word }) => word))].sort();
-  const idOf = numbering(vocabulary);
+  const wordIds = new Numbering<string>();
+  for (const word of vocabulary) wordIds.of(word);
   const labelsByWord = vocabulary.map((): number[] => []);
   labels.forEach(({ words }, label) => {
-    for (const { word } of words) labelsByWord[idOf(word)].push(label);
+    for (const { word } of words) labelsByWord[wordIds.of(word)].push(label);
   });
   return {
     vocabulary: packJson(vocabulary),
@@ -59,7 +63,7 @@ function packLabels(entries: Entry[]): Section<"vocabulary" | "word" | "label"> 
     wordLabels: Uint32Array.from(labelsByWord.flat()),
     labelPlaces: Uint32Array.from(labels, ({ place }) => place),
     labelWordStarts: startsOf(labels.map(({ words }) => words)),
-    labelWords: Uint32Array.from(labelWords, ({ word }) => idOf(word)),
+    labelWords: Uint32Array.from(labelWords, ({ word }) => wordIds.of(word)),
     labelWordWorths: packPercents(labelWords.map(({ worth }) => worth)),
     labelWordShares: packPercents(labelWords.map(({ share }) => share)),
   };
@@ -89,17 +93,6 @@ function packLines(entries: Entry[]): Section<"line"> {
 function simplified(coordinates: LngLat[]): LngLat[] {
   const line = { type: "LineString" as const, coordinates };
   return simplify(line, { tolerance: LINE_TOLERANCE_DEG }).coordinates;
-}
-
-function numbering(texts: string[]): (text: string) => number {
-  const ids = new Map(texts.map((text, id) => [text, id]));
-  return (text) => ids.get(text) as number;
-}
-
-function startsOf(rows: ArrayLike<unknown>[]): Uint32Array {
-  const starts = new Uint32Array(rows.length + 1);
-  rows.forEach((row, i) => (starts[i + 1] = starts[i] + row.length));
-  return starts;
 }
 
 function packPoints(points: LngLat[]): Int32Array {
