@@ -11,7 +11,7 @@ const NO_CONNECTION: Message = {
   icon: "cloud-offline",
   tone: "warning",
   title: "No connection",
-  detail: "Search and new routes need one",
+  detail: "Search and new routes are unavailable",
 };
 
 /** What the lack of a connection means for this driver. */

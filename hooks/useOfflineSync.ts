@@ -1,11 +1,13 @@
+import { router } from "expo-router";
 import { useEffect } from "react";
 import { SECOND_MS } from "@/core/time";
 import { useServices } from "@/providers/services";
 import { tidyPacks } from "@/services/offline/packFolders";
 import { askServer } from "@/services/offline/takeover";
-import { usePackStore } from "@/store/packStore";
+import { readyPack, usePackStore } from "@/store/packStore";
 import { useReachStore } from "@/store/reachStore";
-import { showError } from "@/store/toastStore";
+import { showError, showToast } from "@/store/toastStore";
+import { useAccount } from "./useAccount";
 import { useIsOnline } from "./useIsOnline";
 import { useReportCacheSync } from "./useReportCacheSync";
 
@@ -13,10 +15,15 @@ const PROBE_EVERY_MS = 15 * SECOND_MS;
 
 /** Keeps the phone ready to go offline, and notices when the server is back. */
 export function useOfflineSync(): void {
-  const { files, routing } = useServices();
+  const { files } = useServices();
   useEffect(() => void tidyPacks(files).catch(showError), [files]);
   useReportCacheSync(usePackStore(({ installed, unfinished }) => Boolean(installed ?? unfinished)));
+  useServerProbe();
+  useOutdatedPackNotice();
+}
 
+function useServerProbe(): void {
+  const { routing } = useServices();
   const isOutOfReach = useReachStore((reach) => reach.isOutOfReach);
   const isOnline = useIsOnline();
   useEffect(() => {
@@ -27,4 +34,17 @@ export function useOfflineSync(): void {
     );
     return () => clearInterval(timer);
   }, [isOutOfReach, isOnline, routing]);
+}
+
+/** Otherwise the driver would find out only when the signal had gone. */
+function useOutdatedPackNotice(): void {
+  const isOutdated = usePackStore((packs) => packs.installed !== null && !readyPack(packs));
+  const isPremium = useAccount().membership === "premium";
+  useEffect(() => {
+    if (!isOutdated || !isPremium) return;
+    showToast("Your offline map needs an update", {
+      label: "Open",
+      onPress: () => router.navigate("/offline-maps"),
+    });
+  }, [isOutdated, isPremium]);
 }

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -33,8 +34,15 @@ export function PackCard({ pack }: Props): ReactElement {
       </View>
       {pack.progress && <DownloadProgress {...pack.progress} isRunning={Boolean(pack.cancel)} />}
       <PackButtons pack={pack} />
+      {pack.cancel && <KeepAwake />}
     </Card>
   );
+}
+
+/** A phone that locks itself would pause the download. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }
 
 function describeOffer({ installed, offered }: OfflinePack): string {

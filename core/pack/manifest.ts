@@ -28,6 +28,8 @@ export interface PackManifest {
   region: string;
   /** Changes whenever anything in the pack does. */
   version: string;
+  /** The version of the metro data that it was built from. */
+  metroVersion: string;
   parts: PackPart[];
   dataBytes: Record<DataFile, number>;
   /** A dark tile's bytes up to the end of its palette. */

@@ -35,12 +35,13 @@ export interface BaseMap {
 /** Writes the pack from the built metro. Tiles take minutes, so they are drawn only when stale. */
 export async function buildPack(baseMap: BaseMap): Promise<PackManifest> {
   const metro = openMetroData(METRO_FOLDER);
-  const { coverage } = metro.manifest();
-  const tiles = await tileParts(baseMap, coverage);
+  const { coverage, version: metroVersion } = metro.manifest();
   const [roads, places] = [metro.bytes("roads"), metro.bytes("places")];
+  const tiles = await tileParts(baseMap, coverage);
   const contents = {
     format: PACK_FORMAT,
     region: METRO.id,
+    metroVersion,
     parts: [...(await dataParts("roads", roads)), ...(await dataParts("places", places)), ...tiles],
     dataBytes: { roads: roads.length, places: places.length },
     darkTileHead: [...tileHead("dark")],

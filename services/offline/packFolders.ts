@@ -1,4 +1,5 @@
 import type { PackManifest } from "@/core/pack/manifest";
+import { createTurns } from "@/core/turns";
 import { recordPacks, setPackDownload, usePackStore } from "@/store/packStore";
 import type { FileStore } from "../files";
 
@@ -9,19 +10,17 @@ export function folderOf({ version }: Pick<PackManifest, "version">): string {
   return `${PACKS_FOLDER}/${version}`;
 }
 
-let lastRemoval: Promise<void> = Promise.resolve();
+const inTurn = createTurns();
 
 /** Calls take turns, so once this settles no folder is still being removed. */
 export function removeUnusedFolders(files: FileStore): Promise<void> {
-  async function remove(): Promise<void> {
+  return inTurn(async () => {
     for (const version of await files.list(PACKS_FOLDER)) {
       const { installed, unfinished } = usePackStore.getState();
       const isUsed = [installed, unfinished].some((pack) => pack?.manifest.version === version);
       if (!isUsed) await files.removeFolder(folderOf({ version }));
     }
-  }
-  lastRemoval = lastRemoval.then(remove, remove);
-  return lastRemoval;
+  });
 }
 
 /** A backup can bring a record back without its files, and a kill can leave files without one. */

@@ -1,0 +1,73 @@
+import sharp from "sharp";
+import { functionsUrl } from "@/dev/addresses";
+import { whenPackIsBuilt } from "@/dev/builtPack";
+import { idTokenOf } from "@/dev/callOverHttp";
+import { createLogin } from "@/dev/seed/drivers";
+import { FLAVORS } from "@/scripts/pack/flavors";
+import { button, expect, test } from "./support/app";
+import { drawn } from "./support/map";
+import { backToMap, openOfflineMaps, startDownload, whenDownloaded } from "./support/offline";
+import { capture } from "./support/screenshots";
+import { planTrip } from "./support/trip";
+
+/** Tests have no base map, so land on screen can only have come from the pack's tiles. */
+async function shareOfScreenThatIsLand(page) {
+  const pixels = await sharp(await page.screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  const colours = pixels.toString("hex").toUpperCase().match(/.{6}/g);
+  return colours.filter((hex) => `#${hex}` === FLAVORS.light.earth).length / colours.length;
+}
+
+test("Acceptance check 9: offline with pack", async ({ openApp }) => {
+  test.slow();
+  const { page } = await openApp({ as: "premium" });
+  await openOfflineMaps(page);
+  await startDownload(page);
+  await whenDownloaded(page);
+  await backToMap(page);
+  await page.reload();
+  await expect(button(page, "Where to?")).toBeVisible();
+  await page.context().setOffline(true);
+
+  await test.step("after a restart the map is drawn from the pack", async () => {
+    await expect(page.getByText("Using your offline map")).toBeVisible();
+    await expect.poll(() => shareOfScreenThatIsLand(page)).toBeGreaterThan(0.05);
+    await capture(page, "offline-map");
+  });
+
+  const line = await test.step("a place is found and a route is planned", () =>
+    planTrip(page, { to: "Canal Walk" }));
+  await capture(page, "offline-route");
+
+  await test.step("a missed turn gets a new route", async () => {
+    await button(page, "Start").tap();
+    await expect(button(page, "Share your drive")).toBeVisible();
+    await capture(page, "offline-drive");
+    await page.evaluate(() => globalThis.ompad.location.missTurn());
+    const planned = new Set(line.map(String));
+    const newPoints = async () => {
+      await page.evaluate(() => globalThis.ompad.location.skip(10));
+      return (await drawn(page)).lines.at(-1).points.filter((at) => !planned.has(String(at)))
+        .length;
+    };
+    await expect.poll(newPoints, { intervals: [250] }).toBeGreaterThan(1);
+  });
+});
+
+test("a part of the pack goes only to a premium driver", async () => {
+  const { parts } = await whenPackIsBuilt();
+  const statusFor = async (kind) => {
+    const headers =
+      kind === "guest"
+        ? {}
+        : { Authorization: `Bearer ${await idTokenOf(await createLogin(kind))}` };
+    const reply = await fetch(`${functionsUrl()}/packPart/${parts.at(-1).sha256}`, { headers });
+    await reply.arrayBuffer();
+    return reply.status;
+  };
+  expect([await statusFor("guest"), await statusFor("lapsed"), await statusFor("premium")]).toEqual(
+    [401, 403, 200],
+  );
+});
