@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
 import type { ZoneShape } from "@/core/zones/schemas";
-import { showToast } from "@/store/toastStore";
 import { useZoneStore } from "@/store/zoneStore";
 import { useGate } from "./useGate";
 import { useZoneActions } from "./useZoneActions";
@@ -27,9 +26,8 @@ export function useZoneSave(id: string, shape: ZoneShape | null): ZoneSaving {
   const [isNaming, setNaming] = useState(false);
   const saving = useMutation({
     mutationFn: useZoneActions().save,
-    onSuccess(_, { name }) {
+    onSuccess() {
       setNaming(false);
-      showToast(`Saved ${name}`);
       void notificationAsync(NotificationFeedbackType.Success);
     },
     onError: () => void notificationAsync(NotificationFeedbackType.Error),

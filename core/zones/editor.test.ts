@@ -92,6 +92,11 @@ test("each slide of the radius is one step to undo", () => {
   expect(edited(CIRCLE, ...slides, UNDO).drawing.radiusM).toBe(700);
 });
 
+test("the slider leaves a drag of the edge alone", () => {
+  const moves = [drag(EDGE, at(700, 0)), slide(600), LET_GO];
+  expect(edited(CIRCLE, ...moves)).toMatchObject({ drawing: { radiusM: 700 }, past: [CIRCLE] });
+});
+
 test("a cancelled drag changes nothing", () => {
   const editor = edited(SAVED_SQUARE, drag(MIDPOINTS[0], HOME), { type: "cancelDrag" }, LET_GO);
   expect(editor).toEqual(openEditor(SAVED_SQUARE));

@@ -57,7 +57,7 @@ export function applyEdit(editor: Editor, edit: Edit): Editor {
     case "drag":
       return drag(editor, edit.handle, edit.to);
     case "slide":
-      return slide(editor, nearestAllowedRadiusM(edit.radiusM));
+      return editor.drag ? editor : slide(editor, nearestAllowedRadiusM(edit.radiusM));
     case "letGo":
       return letGo(editor);
     case "cancelDrag":

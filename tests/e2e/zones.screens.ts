@@ -61,7 +61,7 @@ test("the zone editor", async ({ openApp }) => {
 
   const [{ at: centre }] = (await drawn(page)).pins;
   await openTab(page, "Polygon");
-  await button(page, "Clear").tap();
+  await button(page, "Start over").tap();
   for (const bearing of [310, 130, 60, 220]) await tapMap(page, travel(centre, 600, bearing));
   await expect(page.getByText(/^Two edges cross/)).toBeVisible();
   await capture(page, "zone-editor-crossed");

@@ -19,7 +19,6 @@ interface Props {
   detour: DetourPreview;
 }
 
-/** Nothing overlaps this map, so the bounds that it reports are exactly those of its frame. */
 export function EditorMap({ zoneId, editing, view, detour }: Props): ReactElement {
   const { drawing } = editing.editor;
   const { viewport } = view;

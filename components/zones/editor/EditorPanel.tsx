@@ -2,20 +2,20 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { shapeOf, type Drawing } from "@/core/zones/drawing";
+import type { ZoneShape } from "@/core/zones/schemas";
 import { describeSize } from "@/core/zones/wording";
 import type { Message } from "@/lib/message";
 import { GUTTER, TYPE } from "@/lib/theme";
 
 interface Props {
   name: string;
-  drawing: Drawing;
+  /** Null when there is nothing to measure. */
+  shape: ZoneShape | null;
   status: Message;
   children: ReactNode;
 }
 
-export function EditorPanel({ name, drawing, status, children }: Props): ReactElement {
-  const shape = shapeOf(drawing);
+export function EditorPanel({ name, shape, status, children }: Props): ReactElement {
   const { icon, tone, title } = status;
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (

@@ -30,7 +30,7 @@ export function ShapeTools({ editing: { editor, edit }, view }: Props): ReactEle
         />
         <Button
           {...look}
-          label="Clear"
+          label="Start over"
           icon="trash-outline"
           isDisabled={drawing.corners.length === 0}
           onPress={() => edit({ type: "clear" })}

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { OnSheetContext } from "@/components/ui/Card";
 import type { Place } from "@/core/places/types";
+import { shapeOf } from "@/core/zones/drawing";
 import { hasChanges } from "@/core/zones/editor";
 import { useColors } from "@/hooks/useColors";
 import { useDetour } from "@/hooks/useDetour";
@@ -25,7 +26,8 @@ const FOUND_PLACE_RADIUS_M = 500;
 export function ZoneEditor({ start }: { start: EditorStart }): ReactElement {
   const editing = useZoneEditor(start.drawing);
   const { editor, edit, problem, validShape } = editing;
-  const { drawing } = editor.drag ?? editor;
+  const { drawing, drag } = editor;
+  const shape = drag ? shapeOf(drag.drawing) : validShape;
   const view = useEditorCamera(start);
   const detour = useDetour(start.zoneId, validShape);
   const saving = useZoneSave(start.zoneId, validShape);
@@ -55,7 +57,7 @@ export function ZoneEditor({ start }: { start: EditorStart }): ReactElement {
           <EditorHeader editing={editing} onSearch={() => setSearching(true)} />
         </OnSheetContext>
         <EditorMap zoneId={start.zoneId} editing={editing} view={view} detour={detour} />
-        <EditorPanel name={saving.savedName ?? "New zone"} drawing={drawing} status={status}>
+        <EditorPanel name={saving.savedName ?? "New zone"} shape={shape} status={status}>
           <ShapeTools editing={editing} view={view} />
           <SaveButton saving={saving} isDisabled={!validShape || !isOnline} />
         </EditorPanel>

@@ -49,7 +49,7 @@ function hintFor(drawing: Drawing): string {
   if (drawing.kind === "Circle") {
     return drawing.centre
       ? "Drag the centre to move the circle, or the dot on its edge to size it."
-      : "Tap the map to place a circle, or search for a place.";
+      : "Tap the map or search to place a circle.";
   }
   return drawing.corners.length > 0
     ? "Drag a corner to move it. Tap the map or pull a small dot to add one."

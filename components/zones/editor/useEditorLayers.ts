@@ -10,18 +10,19 @@ import type { ZoneEditing } from "@/hooks/useZoneEditor";
 import type { MapArea, MapLine, MapPin } from "@/providers/map";
 import { crossingPin, handlePin } from "./handlePins";
 
-/** The drawing, over the driver's other zones. */
+/** The drawing, over the other zones. With a problem it is hollow: a red fill means high risk. */
 export function useEditorAreas(zoneId: string, { editor, problem }: ZoneEditing): MapArea[] {
   const colors = useColors();
   const otherAreas = useOwnZoneAreas(zoneId);
   const { drawing } = editor.drag ?? editor;
-  const color = problem && !editor.drag ? colors.danger : colors.zone;
+  const isSound = problem === null || editor.drag !== null;
+  const color = isSound ? colors.zone : colors.danger;
   return useMemo(() => {
     const shape = shapeOf(drawing);
     const isOpen = drawing.kind === "Polygon" && drawing.corners.length < MIN_CORNERS;
     if (!shape || isOpen) return otherAreas;
-    return [...otherAreas, zoneArea({ id: zoneId, shape, enabled: true }, color, true)];
-  }, [otherAreas, zoneId, drawing, color]);
+    return [...otherAreas, zoneArea({ id: zoneId, shape, enabled: isSound }, color, true)];
+  }, [otherAreas, zoneId, drawing, isSound, color]);
 }
 
 /** The trip before and after, and the first edge of a polygon that has no area to draw yet. */

@@ -46,5 +46,4 @@ export async function saveAs(page, name) {
   await page.getByRole("textbox", { name: "Name" }).fill(name);
   await button(page, "Save").tap();
   await expect(button(page, "Save zone")).toBeHidden();
-  await button(page, "OK").tap();
 }
