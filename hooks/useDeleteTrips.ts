@@ -3,7 +3,7 @@ import type { Trip } from "@/core/history/trip";
 import { Refusal } from "@/core/refusal";
 import { useServices } from "@/providers/services";
 import { showError } from "@/store/toastStore";
-import { HISTORY_KEY } from "./useHistory";
+import { refreshHistory } from "./useHistory";
 import { useIsOnline } from "./useIsOnline";
 import { sendUnsentTrips } from "./useTripUpload";
 
@@ -22,6 +22,6 @@ export function useDeleteTrips(): UseMutationResult<void, unknown, TripChoice> {
       await ("id" in choice ? history.remove(choice.id) : history.removeAll(choice.userId));
     },
     onError: showError,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [HISTORY_KEY] }),
+    onSettled: () => void refreshHistory(queryClient),
   });
 }

@@ -1,11 +1,11 @@
-import { skipToken, useInfiniteQuery } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, type QueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { TRIPS_A_PAGE, type Trip } from "@/core/history/trip";
 import { useServices } from "@/providers/services";
 import { useUnsentTripStore } from "@/store/unsentTripStore";
 import { useAccount } from "./useAccount";
 
-export const HISTORY_KEY = "history";
+const HISTORY_KEY = "history";
 
 export interface History {
   /** Newest first, with any that are still waiting for a connection. */
@@ -14,6 +14,12 @@ export interface History {
   error: Error | null;
   retry: () => void;
   loadMore: () => void;
+}
+
+export async function refreshHistory(queryClient: QueryClient): Promise<void> {
+  // A first load that is still under way may have missed the change, and wouldn't start again.
+  await queryClient.cancelQueries({ queryKey: [HISTORY_KEY] });
+  await queryClient.invalidateQueries({ queryKey: [HISTORY_KEY] });
 }
 
 export function useHistory(): History {

@@ -6,7 +6,7 @@ import type { HistoryService } from "@/services/history";
 import { showToast } from "@/store/toastStore";
 import { markTripSent, useUnsentTripStore } from "@/store/unsentTripStore";
 import { useAccount } from "./useAccount";
-import { HISTORY_KEY } from "./useHistory";
+import { refreshHistory } from "./useHistory";
 import { useIsOnline } from "./useIsOnline";
 import { useBeforeSignOut } from "./useSignOut";
 
@@ -41,6 +41,6 @@ export async function sendUnsentTrips(
   if (trips.length === 0) return;
   await Promise.all(trips.map(history.save));
   // In this order, so that a trip is never missing from a list on screen.
-  await queryClient.invalidateQueries({ queryKey: [HISTORY_KEY] });
+  await refreshHistory(queryClient);
   for (const { id } of trips) markTripSent(id);
 }

@@ -25,6 +25,9 @@ export interface LocationService {
 
 export const LOCATION_TASK = "location-updates";
 
+const NO_POSITION = "Can't find your position. Check that location is on.";
+const NO_BACKGROUND = "Keep Ompad open: it can't follow you in the background.";
+
 const EVERY_SECOND = { timeInterval: SECOND_MS, distanceInterval: 0 };
 
 const TASK_OPTIONS: Location.LocationTaskOptions = {
@@ -55,16 +58,15 @@ export const phoneLocation: LocationService = {
 
   watch(onFix, onError) {
     watchers.add(onFix);
-    const options = { ...EVERY_SECOND, accuracy: Location.Accuracy.High };
-    const watching = Location.watchPositionAsync(options, (location) =>
-      onFix(toFix(location)),
-    ).catch((cause) =>
-      onError(
-        new Refusal("unavailable", "Can't find your position. Check that location is on.", {
-          cause,
-        }),
-      ),
-    );
+    const start = (mayShowUserSettingsDialog: boolean): Promise<Location.LocationSubscription> =>
+      Location.watchPositionAsync(
+        { ...EVERY_SECOND, accuracy: Location.Accuracy.High, mayShowUserSettingsDialog },
+        (location) => onFix(toFix(location)),
+      );
+    // Android offers to turn location on. If that is declined, the watch waits until it is on.
+    const watching = start(true)
+      .catch(() => start(false))
+      .catch((cause) => onError(new Refusal("unavailable", NO_POSITION, { cause })));
     return () => {
       watchers.delete(onFix);
       void watching.then((subscription) => subscription?.remove());
@@ -74,11 +76,7 @@ export const phoneLocation: LocationService = {
   keepWatching(onError) {
     const keeper = Symbol();
     const fail = (cause: unknown): void =>
-      onError(
-        new Refusal("unavailable", "Keep Ompad open: it can't follow you in the background.", {
-          cause,
-        }),
-      );
+      onError(new Refusal("unavailable", NO_BACKGROUND, { cause }));
     keepers.add(keeper);
     syncLocationTask().catch(fail);
     return () => {

@@ -19,11 +19,15 @@ interface Props {
 // The car sits low on the screen, to show more of the road ahead.
 const ROAD_AHEAD_SHARE = 0.55;
 const BANNER_HEIGHT = 150;
+const BUTTON_ROW_HEIGHT = 84;
 
 export function DriveMap({ active, driveCamera: { view, camera, letGo } }: Props): ReactElement {
   const [height, setHeight] = useState(0);
-  const underBanner = useSafeAreaInsets().top + BANNER_HEIGHT;
-  const top = view === "overview" ? underBanner : Math.round(height * ROAD_AHEAD_SHARE);
+  const overview = {
+    top: useSafeAreaInsets().top + BANNER_HEIGHT,
+    bottom: FOOTER_OVERLAP + BUTTON_ROW_HEIGHT,
+  };
+  const following = { top: Math.round(height * ROAD_AHEAD_SHARE), bottom: FOOTER_OVERLAP };
   const driverPin = useDriverPin();
   const { at } = active.drive.destination;
 
@@ -34,13 +38,15 @@ export function DriveMap({ active, driveCamera: { view, camera, letGo } }: Props
     >
       <MetroMap
         camera={camera}
-        insets={{ top, bottom: FOOTER_OVERLAP }}
+        insets={view === "overview" ? overview : following}
         lines={useDriveLines(active)}
         pins={useMemo(() => [destinationPin(at)], [at])}
         driver={view === "following" ? null : driverPin}
         onPan={letGo}
       />
-      {view === "following" && <CarMarker centreY={(top + height - FOOTER_OVERLAP) / 2} />}
+      {view === "following" && (
+        <CarMarker centreY={(following.top + height - following.bottom) / 2} />
+      )}
       <MapCredits bottom={FOOTER_OVERLAP} />
     </View>
   );

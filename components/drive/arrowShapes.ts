@@ -1,6 +1,8 @@
 import { METRO } from "@/core/metro/metro";
 import type { Manoeuvre, Step } from "@/core/routing/types";
 
+type Point = [x: number, y: number];
+
 /** SVG paths on a 48-unit square, for a driver who comes from the bottom. */
 export interface ArrowShape {
   shaft: string;
@@ -13,8 +15,10 @@ export interface ArrowShape {
 
 export const ARROW_UNITS = 48;
 const CENTRE = ARROW_UNITS / 2;
-const RING_RADIUS = 9.5;
-const EXIT_RADIUS = 14;
+const RING_RADIUS = 8.5;
+const EXIT_RADIUS = 17;
+// The ring moves away from its exit, to leave room for the arrowhead.
+const RING_SHIFT = 4;
 // Any sharper, and the way out would cover the way in.
 const SHARPEST_EXIT_DEG = 125;
 const KEEPS_RIGHT = METRO.drivingSide === "right";
@@ -66,10 +70,11 @@ function roundaboutShape({ exit, turnDeg }: NonNullable<Step["roundabout"]>): Ar
   const deg = goesRightRound
     ? SHARPEST_EXIT_DEG
     : Math.max(-SHARPEST_EXIT_DEG, Math.min(SHARPEST_EXIT_DEG, clockwiseDeg));
+  const centre = offset([CENTRE, CENTRE], -RING_SHIFT, deg);
   const arcTo = (toDeg: number): string =>
-    `A${RING_RADIUS} ${RING_RADIUS} 0 ${toDeg > 0 ? 1 : 0} 1 ${fromCentre(RING_RADIUS, toDeg)}`;
-  const entry = `M${CENTRE} ${ARROW_UNITS - 4}V${CENTRE + RING_RADIUS}`;
-  const end = fromCentre(EXIT_RADIUS, deg);
+    `A${RING_RADIUS} ${RING_RADIUS} 0 ${toDeg > 0 ? 1 : 0} 1 ${offset(centre, RING_RADIUS, toDeg)}`;
+  const entry = `M${centre[0]} ${ARROW_UNITS - 4}V${centre[1] + RING_RADIUS}`;
+  const end = offset(centre, EXIT_RADIUS, deg);
   return {
     shaft: `${entry}${arcTo(deg)}L${end}`,
     head: [...end, deg],
@@ -78,7 +83,7 @@ function roundaboutShape({ exit, turnDeg }: NonNullable<Step["roundabout"]>): Ar
   };
 }
 
-function fromCentre(radius: number, deg: number): [x: number, y: number] {
+function offset([x, y]: Point, distance: number, deg: number): Point {
   const radians = (deg * Math.PI) / 180;
-  return [CENTRE + radius * Math.sin(radians), CENTRE - radius * Math.cos(radians)];
+  return [x + distance * Math.sin(radians), y - distance * Math.cos(radians)];
 }

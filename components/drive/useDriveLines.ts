@@ -20,17 +20,19 @@ export function useDriveLines({ guidance, detour }: ActiveDrive): MapLine[] {
   } = guidance;
   const splitM = Math.min(track.lengthM, (Math.floor(alongM / PIECE_M) + 2) * PIECE_M);
 
+  const wayAround = useMemo(
+    () => (detour ? otherLines(detour.track.line, colors).map(widen) : []),
+    [detour, colors],
+  );
   const far = useMemo(
-    () => [
-      ...(detour ? otherLines(detour.track.line, colors).map(widen) : []),
-      ...piece(track, stretches, { fromM: splitM, toM: track.lengthM }, colors),
-    ],
-    [detour, track, stretches, splitM, colors],
+    () => piece(track, stretches, { fromM: splitM, toM: track.lengthM }, colors),
+    [track, stretches, splitM, colors],
   );
-  return useMemo(
-    () => [...far, ...piece(track, stretches, { fromM: alongM, toM: splitM }, colors)],
-    [far, track, stretches, alongM, splitM, colors],
-  );
+  return useMemo(() => {
+    const near = piece(track, stretches, { fromM: alongM, toM: splitM }, colors);
+    // Both outlines go under both fills, which hides the joint.
+    return [...wayAround, ...[...far, ...near].sort((a, b) => b.width - a.width)];
+  }, [wayAround, far, track, stretches, alongM, splitM, colors]);
 }
 
 function piece(

@@ -81,16 +81,20 @@ export function passTime(guidance: Guidance, timeMs: number): Guidance {
   return isLost && guidance.hasSignal ? { ...guidance, hasSignal: false } : guidance;
 }
 
-/** Any fix past the limit starts the five seconds, but the steadied position decides how they end. */
+export function isPastLimit({ offM, approachM }: Guidance): boolean {
+  return offM - approachM > OFF_ROUTE_M;
+}
+
+/** The five seconds start once the car may be past the limit, and end only when it is. */
 function phaseOf(guidance: Guidance, fixOffM: number): Phase {
   if (isAtEnd(guidance)) return { kind: "arrived" };
   const { phase, offM, approachM, motion } = guidance;
-  const isInDoubt = Math.max(offM, fixOffM) - approachM > OFF_ROUTE_M;
+  const isInDoubt = Math.max(offM + 2 * motion.errorM, fixOffM) - approachM > OFF_ROUTE_M;
   if (phase.kind !== "straying")
     return isInDoubt ? { kind: "straying", sinceMs: motion.timeMs } : phase;
   if (!isInDoubt && offM - approachM <= BACK_ON_ROUTE_M) return { kind: "onRoute" };
   const isTimeUp = motion.timeMs - phase.sinceMs >= OFF_ROUTE_AFTER_MS;
-  return isTimeUp && offM - approachM > OFF_ROUTE_M ? { kind: "offRoute" } : phase;
+  return isTimeUp && isPastLimit(guidance) ? { kind: "offRoute" } : phase;
 }
 
 function isAtEnd({ route: { steps }, track, alongM, offM, motion }: Guidance): boolean {

@@ -4,17 +4,19 @@ import type { Fix } from "../geo/types";
 import type { Notice, Plan, Route } from "../routing/types";
 import type { Directions } from "./guidance";
 import { headingOf } from "./motion";
-import { bearingAt, bearingInto, pointAt, trackOf } from "./track";
+import { bearingAt, bearingInto, passesWithin, pointAt, trackOf } from "./track";
 
 export type PlanRoute = (request: RouteRequest) => Promise<Plan>;
 
 /** For the reply to come, the instruction to be heard and the car to slow down. */
 const FIRST_TURN_S = 6;
 const MOST_TURNS_SKIPPED = 2;
-const PAST_JUNCTION_M = 25;
-const ON_ROAD_M = 10;
+// Short, so that nothing excluded can lie between the junction and the new start.
+const PAST_JUNCTION_M = 10;
+const ON_ROAD_M = 4;
+const ROADS_PARTED_M = 60;
 const STRAIGHT_ON_DEG = 30;
-const EXCLUSIONS: Notice["kind"][] = ["ownZone", "highRisk", "incident"];
+const EXCLUSIONS: Notice["kind"][] = ["ownZone", "incident"];
 
 /**
  * The trip again, with all its choices, from where the driver is now. A first turn that comes too
@@ -49,13 +51,23 @@ async function planPastFirstTurn(
   if (reply.status === "rejected") return null;
 
   const [later] = reply.value.routes;
-  const bendDeg = Math.abs(turnDeg(headingDeg, bearingAt(trackOf(later.line), 0)));
-  return distanceM(from, later.line[0]) <= ON_ROAD_M && bendDeg <= STRAIGHT_ON_DEG ? later : null;
+  const laterTrack = trackOf(later.line);
+  const goesStraightOn =
+    distanceM(from, later.line[0]) <= ON_ROAD_M &&
+    Math.abs(turnDeg(headingDeg, bearingAt(laterTrack, 0))) <= STRAIGHT_ON_DEG &&
+    passesWithin(track, pointAt(laterTrack, ROADS_PARTED_M), ON_ROAD_M).length === 0;
+  return goesStraightOn ? later : null;
 }
 
-/** The early turn may be the last one before a zone or an incident. */
+/** The early turn may be the last one before a zone, an incident or a closure. */
 function isRiskier(later: Route, route: Route): boolean {
   const warnsOf = ({ notices }: Route, kind: Notice["kind"]): boolean =>
     notices.some((notice) => notice.kind === kind);
-  return EXCLUSIONS.some((kind) => warnsOf(later, kind) && !warnsOf(route, kind));
+  const nearsClosure = route.hazards.some(({ type }) => type === "closure");
+  const addsHighRisk = later.metresByLevel[3] > route.metresByLevel[3] + PAST_JUNCTION_M;
+  return (
+    nearsClosure ||
+    addsHighRisk ||
+    EXCLUSIONS.some((kind) => warnsOf(later, kind) && !warnsOf(route, kind))
+  );
 }

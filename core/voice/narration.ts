@@ -1,4 +1,4 @@
-import type { Guidance } from "../guidance/guidance";
+import { isPastLimit, type Guidance } from "../guidance/guidance";
 import type { RoadReport } from "../reports/types";
 import type { Route } from "../routing/types";
 import { SECOND_MS } from "../time";
@@ -48,7 +48,7 @@ export function narrate(
 /** Most urgent first. */
 function dueCues(guidance: Guidance, hasPaused: boolean, detourAround?: RoadReport): Cue[] {
   if (guidance.phase.kind === "arrived") return [ARRIVAL];
-  if (guidance.phase.kind !== "onRoute" || !guidance.hasSignal) return [];
+  if (guidance.phase.kind === "offRoute" || isPastLimit(guidance) || !guidance.hasSignal) return [];
   if (!hasPaused) return calls(guidance);
   const offers = detourAround ? [detourOffer(detourAround)] : [];
   return [...calls(guidance), ...offers, ...warnings(guidance), ...previews(guidance)];

@@ -2,6 +2,7 @@ import { hazardsOn } from "@/core/guidance/hazards";
 import type { Track } from "@/core/guidance/track";
 import { isLive } from "@/core/reports/lifetime";
 import type { Report } from "@/core/reports/types";
+import { MINUTE_MS } from "@/core/time";
 import type { Unsubscribe } from "@/services/backend";
 import type { ReportService } from "@/services/reports";
 import { onGuidance, updateGuidance } from "@/store/driveStore";
@@ -13,6 +14,7 @@ export function watchHazards(service: ReportService): Unsubscribe {
   let stopWatching: Unsubscribe | undefined;
   let reports: Report[] = [];
   let firstExpiryAt = Infinity;
+  let retryAt = Infinity;
 
   function show(latest: Report[]): void {
     reports = latest.filter((report) => isLive(report, Date.now()));
@@ -23,15 +25,18 @@ export function watchHazards(service: ReportService): Unsubscribe {
   function watch(track: Track): void {
     stopWatching?.();
     watched = track;
-    firstExpiryAt = Infinity;
+    firstExpiryAt = retryAt = Infinity;
     stopWatching = service.watchAlong(track.line, {
       onReports: show,
-      onError: () => showToast("Can't check for new reports on this route."),
+      onError() {
+        retryAt = Date.now() + MINUTE_MS;
+        showToast("Can't check for new reports on this route.");
+      },
     });
   }
 
   const stop = onGuidance(({ guidance: { track } }) => {
-    if (track !== watched) watch(track);
+    if (track !== watched || Date.now() >= retryAt) watch(track);
     else if (Date.now() >= firstExpiryAt) show(reports);
   });
 

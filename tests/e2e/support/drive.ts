@@ -28,18 +28,16 @@ export async function driveToEnd(page) {
   }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
-/** Drives on, without waiting for anything, until the banner shows the words. */
+/** Drives on in short hops until the top of the screen shows the words, however briefly. */
 export function driveUntil(page, words) {
   return page.evaluate(async (wanted) => {
-    for (let second = 0; second < 3600; second++) {
-      if (
-        document
-          .querySelector('[data-testid="manoeuvre"]')
-          .parentElement.textContent.includes(wanted)
-      )
-        return;
-      globalThis.ompad.location.skip(1);
+    const panel = document.querySelector('[data-testid="manoeuvre"]').parentElement;
+    for (let hop = 0; hop < 500; hop++) {
+      globalThis.ompad.location.skip(5);
+      // React has drawn by the next microtask, and no reply can have come by then.
       await Promise.resolve();
+      if (panel.textContent.includes(wanted)) return;
+      if (hop % 10 === 9) await new Promise((resolve) => setTimeout(resolve));
     }
     throw new Error(`The drive never showed "${wanted}".`);
   }, words);
