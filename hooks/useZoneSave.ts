@@ -2,13 +2,14 @@ import { useMutation } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
 import type { ZoneShape } from "@/core/zones/schemas";
+import type { AvoidZone } from "@/core/zones/types";
 import { useZoneStore } from "@/store/zoneStore";
 import { useGate } from "./useGate";
 import { useZoneActions } from "./useZoneActions";
 
 export interface ZoneSaving {
   /** Missing for a new zone. */
-  savedName?: string;
+  savedZone?: AvoidZone;
   isNaming: boolean;
   isSaving: boolean;
   isSaved: boolean;
@@ -22,7 +23,7 @@ export interface ZoneSaving {
 
 export function useZoneSave(id: string, shape: ZoneShape | null): ZoneSaving {
   const { requirePremium } = useGate();
-  const savedName = useZoneStore(({ zones }) => zones.find((zone) => zone.id === id)?.name);
+  const savedZone = useZoneStore(({ zones }) => zones.find((zone) => zone.id === id));
   const [isNaming, setNaming] = useState(false);
   const saving = useMutation({
     mutationFn: useZoneActions().save,
@@ -39,12 +40,12 @@ export function useZoneSave(id: string, shape: ZoneShape | null): ZoneSaving {
   // The driver may have drawn on while the save was under way.
   const isAboutThisShape = saving.variables?.shape === shape;
   return {
-    savedName,
+    savedZone,
     isNaming,
     isSaving: saving.isPending,
     isSaved: saving.isSuccess && isAboutThisShape,
     error: isAboutThisShape ? saving.error : null,
-    begin: () => (savedName === undefined ? setNaming(true) : saveAs(savedName)),
+    begin: () => (savedZone ? saveAs(savedZone.name) : setNaming(true)),
     saveAs,
     stopNaming: () => setNaming(false),
   };

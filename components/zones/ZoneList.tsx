@@ -3,6 +3,7 @@ import { LapsedBanner } from "@/components/premium/LapsedBanner";
 import { PremiumWall } from "@/components/premium/PremiumWall";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
+import { Text } from "@/components/ui/Text";
 import { messageFor } from "@/core/refusal";
 import type { AvoidZone } from "@/core/zones/types";
 import { useAccount } from "@/hooks/useAccount";
@@ -43,6 +44,11 @@ export function ZoneList({ selectedId, canChange, onSelect, onDraw }: Props): Re
           onSelect={onSelect}
         />
       ))}
+      {canChange && (
+        <Text variant="caption" ink="muted" isCentred>
+          Tap a zone to edit, rename or delete it.
+        </Text>
+      )}
     </>
   );
 }

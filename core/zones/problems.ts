@@ -1,6 +1,6 @@
 import { kinks } from "@turf/kinks";
 import { boundsContain, growBounds } from "../geo/bounds";
-import { outlineOf, spansInside } from "../geo/clip";
+import { outlineOf } from "../geo/clip";
 import { rulerAt } from "../geo/measure";
 import { partsOf, shapeContains } from "../geo/shapes";
 import type { Area, LngLat } from "../geo/types";
@@ -18,7 +18,7 @@ const MESSAGES = {
   tooManyCorners: TOO_MANY_CORNERS,
   crossedEdges: "Two edges cross. Move or remove a corner to untangle them.",
   noArea: "The corners lie in a line. Drag one aside to enclose an area.",
-  outsideMetro: `This zone is outside the ${METRO.name} metro, so it would change no route.`,
+  outsideMetro: `This zone is outside the ${METRO.name} metro. Move it in to save it.`,
   tooFarOut: `This zone reaches too far beyond the ${METRO.name} metro.`,
 };
 
@@ -61,8 +61,10 @@ function meanWidthM(polygon: ZonePolygon): number {
 }
 
 function overlaps(shape: ZoneShape, coverage: Area): boolean {
-  if (shapeContains(coverage, ringOf(shape)[0])) return true;
-  const outline = outlineOf(shape);
-  const borders = partsOf(coverage).flat();
-  return borders.some((border) => spansInside(outline, border).length > 0);
+  const ring = ringOf(shape);
+  return (
+    shapeContains(coverage, ring[0]) ||
+    partsOf(coverage).some(([border]) => shapeContains(shape, border[0])) ||
+    outlineOf(coverage).crossings(ring).length > 0
+  );
 }

@@ -76,6 +76,28 @@ test("a corner's target is 44 points wide and lies over it", async () => {
   expect([left + 22, top + 22].map(Math.round)).toEqual([120, 120]);
 });
 
+test("a screen reader's action moves a corner", async () => {
+  await editSquare();
+  fireEvent(handle("corner 2"), "accessibilityAction", {
+    nativeEvent: { actionName: "Move east" },
+  });
+  expect(distanceM(corners()[1], at(510, 400))).toBeLessThan(2);
+});
+
+test("a reshaped zone is saved under its own id and name", async () => {
+  const { save, id } = await openEditor({ shape: circle() });
+  tapMap(at(200, 0));
+  await press("Save zone");
+  expect(save).toHaveBeenCalledWith({ id, name: "School run", shape: circle(at(200, 0)) });
+});
+
+test("a tap over a drawn area adds exactly one corner", async () => {
+  await editSquare();
+  tapMap(at(300, 0));
+  expect(drawnAreas()).toMatchObject([{ tappable: false }]);
+  expect(corners()).toHaveLength(5);
+});
+
 test("a second finger calls off the drag", async () => {
   await editSquare();
   dragHandle("corner 2", { x: 40, fingers: 2 });

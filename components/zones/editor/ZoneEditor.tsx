@@ -37,6 +37,7 @@ export function ZoneEditor({ start }: { start: EditorStart }): ReactElement {
     editor,
     problem,
     isOnline,
+    isZoneOff: saving.savedZone?.enabled === false,
     saveError: saving.error,
     outcome: detour.outcome,
   });
@@ -57,7 +58,7 @@ export function ZoneEditor({ start }: { start: EditorStart }): ReactElement {
           <EditorHeader editing={editing} onSearch={() => setSearching(true)} />
         </OnSheetContext>
         <EditorMap zoneId={start.zoneId} editing={editing} view={view} detour={detour} />
-        <EditorPanel name={saving.savedName ?? "New zone"} shape={shape} status={status}>
+        <EditorPanel name={saving.savedZone?.name ?? "New zone"} shape={shape} status={status}>
           <ShapeTools editing={editing} view={view} />
           <SaveButton saving={saving} isDisabled={!validShape || !isOnline} />
         </EditorPanel>

@@ -22,6 +22,7 @@ interface Situation {
   problem: ShapeProblem | null;
   saveError: Error | null;
   isOnline: boolean;
+  isZoneOff: boolean;
   outcome: DetourPreview["outcome"];
 }
 
@@ -31,6 +32,7 @@ export function editorStatus({
   problem,
   saveError,
   isOnline,
+  isZoneOff,
   outcome,
 }: Situation): Message {
   if (!isOnline)
@@ -38,7 +40,8 @@ export function editorStatus({
   if (saveError) return say("problem", `Not saved. ${messageFor(saveError)}`);
   if (editor.wasCornerRefused) return say("problem", TOO_MANY_CORNERS);
   if (problem) return say(problem.kind === "tooFewCorners" ? "hint" : "problem", problem.message);
-  return outcome ? say(outcome.kind, outcome.text) : say("hint", hintFor(editor.drawing));
+  if (!outcome) return say("hint", hintFor(editor.drawing));
+  return say(outcome.kind, isZoneOff ? `${outcome.text} The zone is off for now.` : outcome.text);
 }
 
 function say(look: keyof typeof LOOKS, title: string): Message {
