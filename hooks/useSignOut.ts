@@ -1,6 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { Refusal } from "@/core/refusal";
+import { SECOND_MS } from "@/core/time";
 import { useServices } from "@/providers/services";
+
+const PATIENCE_MS = 10 * SECOND_MS;
 
 type Farewell = () => Promise<unknown>;
 
@@ -14,6 +18,16 @@ export function useBeforeSignOut(farewell: Farewell): void {
   }, [farewell]);
 }
 
+function sayFarewells(): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    // On a dead connection, a Firestore write waits for ever.
+    const timer = setTimeout(reject, PATIENCE_MS, new Refusal("timedOut", "That took too long."));
+    Promise.all([...farewells].map((farewell) => farewell()))
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
 interface SignOut {
   signOut: () => void;
   isBusy: boolean;
@@ -25,7 +39,7 @@ export function useSignOut(onSignedOut: () => void): SignOut {
   const { auth } = useServices();
   const { mutate, isPending, isError } = useMutation({
     mutationFn: async ({ tellsServer }: { tellsServer: boolean }) => {
-      if (tellsServer) await Promise.all([...farewells].map((farewell) => farewell()));
+      if (tellsServer) await sayFarewells();
       await auth.signOut();
     },
     onSuccess: onSignedOut,

@@ -50,6 +50,7 @@ export const ERASERS: Record<CollectionName, Eraser | NothingToDo> = {
   reportVotes: "goes with the reports",
   reportPhotos: "goes with the reports",
 
+  reportChanges: "holds nothing of a user's",
   riskZones: "holds nothing of a user's",
   crimeStatistics: "holds nothing of a user's",
   speedSamples: "holds nothing of a user's",

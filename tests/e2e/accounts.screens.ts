@@ -1,6 +1,12 @@
 import { createLogin } from "@/dev/seed/drivers";
 import { anyCodeBut, mailedCode } from "../support/accountTraces";
-import { askForCode, field, openSettings, signInByPassword } from "./support/account";
+import {
+  askForCode,
+  enterMailedCode,
+  field,
+  openSettings,
+  signInByPassword,
+} from "./support/account";
 import { button, expect, test } from "./support/app";
 import { capture } from "./support/screenshots";
 
@@ -24,12 +30,16 @@ test("signing in, when things go wrong", async ({ openApp }) => {
 });
 
 test("a moderator's account", async ({ openApp }) => {
-  const { page } = await openApp({ as: "moderator", path: "/account" });
+  const { page, login } = await openApp({ as: "moderator", path: "/account" });
   await capture(page, "account-moderator");
   await openSettings(page);
   await button(page, "Set a new password").tap();
   await capture(page, "change-password");
-  await button(page, "Back").tap();
+  await button(page, "Send code").tap();
+  await enterMailedCode(page, login.email);
+  await field(page, "New password").fill("the long way round");
+  await button(page, "Save password").tap();
+  await button(page, "OK").tap();
   await button(page, "Sign out").tap();
   await capture(page, "sign-out");
 });

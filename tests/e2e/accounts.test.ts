@@ -12,23 +12,23 @@ import {
   signOut,
   storedOnPhone,
 } from "./support/account";
-import { button, expect, test } from "./support/app";
+import { button, expect, openTab, test } from "./support/app";
 import { capture } from "./support/screenshots";
 
 test("a new driver proves an address by code and is still signed in after a restart", async ({
   openApp,
 }) => {
-  const { page } = await openApp({ path: "/account" });
+  const { page } = await openApp({ isWelcomed: false });
   const email = `${randomUUID().slice(0, 8)}@ompad.test`;
-  await capture(page, "account-guest");
-  await openSignIn(page);
+  await button(page, "Sign in or create an account").tap();
   await capture(page, "sign-in");
 
   await askForCode(page, ` ${email.toUpperCase()} `);
   await enterMailedCode(page, email);
   await button(page, "Not now").tap();
-  await expect(button(page, "Settings")).toBeVisible();
-  await page.reload();
+  await button(page, "Allow location").tap();
+  await openTab(page, "Account");
+  await page.goto("/account");
 
   await expect(page.getByText(email)).toBeVisible();
   await capture(page, "account-free");
@@ -37,6 +37,7 @@ test("a new driver proves an address by code and is still signed in after a rest
 test("a forgotten password is replaced by code, and the new one signs in", async ({ openApp }) => {
   const { page } = await openApp({ path: "/account" });
   const { email } = await createLogin("free");
+  await capture(page, "account-guest");
   await openSignIn(page);
   await button(page, "Use a password instead").tap();
   await button(page, "Forgot your password?").tap();
