@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { EndsCard } from "@/components/search/EndsCard";
 import { PlaceResults } from "@/components/search/PlaceResults";
 import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
@@ -23,7 +24,11 @@ export default function SearchScreen(): ReactElement {
       <PlaceResults typed={draft.typed ?? ""} onPick={draft.pick} hasStars>
         {offersOwnPosition && (
           <Section>
-            <Row icon="locate" label={YOUR_LOCATION} onPress={() => draft.pick(null)} />
+            <Row
+              leading={<IconTile icon="locate" />}
+              label={YOUR_LOCATION}
+              onPress={() => draft.pick(null)}
+            />
           </Section>
         )}
       </PlaceResults>

@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import {
   findFavourite,
   MAX_FAVOURITES,
@@ -57,6 +58,8 @@ export function useFavouriteActions(): FavouriteActions {
 
 /** Shows the change at once, and takes it back if the server refuses it. */
 async function save(changed: Favourite[], write: () => Promise<void>): Promise<boolean> {
+  // It would hide the toast that reports a failure or offers Undo.
+  Keyboard.dismiss();
   // Firestore would hold the write in memory, and lose it if the app were closed.
   if (!useConnectionStore.getState().isOnline) {
     showToast("You need a connection to change your favourites.");

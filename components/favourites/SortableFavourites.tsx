@@ -49,7 +49,7 @@ export function SortableFavourites({ favourites, onEdit }: Props): ReactElement 
           <PlaceRow
             place={toPlace(favourite)}
             icon="star"
-            nameLines={1}
+            maxLines={1}
             onPress={() => routeTo(toPlace(favourite))}
           >
             <IconButton

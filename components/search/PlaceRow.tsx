@@ -19,7 +19,8 @@ interface Props {
   query?: string;
   /** Where to measure the distance from. */
   near?: LngLat;
-  nameLines?: number;
+  /** For the name and the address each. */
+  maxLines?: number;
   onPress: () => void;
   /** Buttons at the row's end. */
   children?: ReactNode;
@@ -31,7 +32,7 @@ export function PlaceRow({
   tone,
   query = "",
   near,
-  nameLines = 2,
+  maxLines = 2,
   onPress,
   children,
 }: Props): ReactElement {
@@ -47,7 +48,7 @@ export function PlaceRow({
       >
         <IconTile icon={icon} tone={tone} />
         <View style={styles.words}>
-          <Text numberOfLines={nameLines}>
+          <Text numberOfLines={maxLines}>
             {matchedLetters(place.name, query).map(({ text, isMatched }, i) =>
               isMatched ? (
                 <Text key={i} style={styles.matched}>
@@ -58,7 +59,7 @@ export function PlaceRow({
               ),
             )}
           </Text>
-          <Text variant="caption" ink="muted" numberOfLines={1}>
+          <Text variant="caption" ink="muted" numberOfLines={maxLines}>
             {details.join(" · ")}
           </Text>
         </View>
@@ -69,7 +70,7 @@ export function PlaceRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: 12, paddingRight: 4 },
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: 16, paddingRight: 4 },
   main: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
   words: { flex: 1, paddingRight: 4 },
   matched: { fontFamily: FONTS.bold },

@@ -33,7 +33,7 @@ export function SearchStatus({ query, search }: Props): ReactElement | null {
       <EmptyState
         icon="search"
         title={`Search ${METRO.name}`}
-        detail="Type a place, a suburb, a street or an address."
+        detail="Type a place, suburb, street or address."
       />
     );
   }

@@ -8,7 +8,7 @@ export interface NamePart {
 }
 
 /** With fewer letters in common, a word with a typo is not recognisably the one that was typed. */
-const FEWEST_SHARED_LETTERS = 3;
+const FEWEST_SHARED_LETTERS = 4;
 const WORD_OR_GAP = /[^\s\-/(),]+|[\s\-/(),]+/g;
 
 /** A name in parts, to show which of its letters were typed. */

@@ -104,7 +104,8 @@ function withSortInName(venue: Venue): Venue[] {
 
 /** Equal for "Mediclinic Panorama" and "Panorama Medi-Clinic": the same letters in any order. */
 function looseKey({ name }: Venue): string {
-  return [...nameKey(withoutBrackets(name).replace(OFTEN_LEFT_OFF, ""))].sort().join("");
+  const inEnglish = name.replace(/ho[eë]rskool/i, "High").replace(/laerskool/i, "Primary");
+  return [...nameKey(withoutBrackets(inEnglish).replace(OFTEN_LEFT_OFF, ""))].sort().join("");
 }
 
 function areOnePlace(a: Venue, b: Venue): boolean {
