@@ -18,6 +18,8 @@ export interface DriveCamera {
 const GLIDE_S = 1;
 const STANDING_ZOOM = 17.6;
 const FREEWAY_ZOOM = 16;
+const WIDEST_ZOOM = 14;
+const SEEN_BEHIND_M = 60;
 const FREEWAY_MPS = 33;
 const OVERVIEW_MARGIN_M = 100;
 
@@ -36,13 +38,15 @@ export function useDriveCamera(guidance: Guidance): DriveCamera {
 
 function followingCamera(guidance: Guidance): MapCamera {
   const { at, headingDeg } = carPose(guidance, GLIDE_S);
-  const pace = Math.min(1, (guidance.motion.speedMps ?? 0) / FREEWAY_MPS);
-  return {
-    kind: "follow",
-    centre: at,
-    headingDeg,
-    zoom: STANDING_ZOOM + pace * (FREEWAY_ZOOM - STANDING_ZOOM),
-  };
+  return { kind: "follow", centre: at, headingDeg, zoom: zoomFor(guidance) };
+}
+
+/** Wider at speed, and off route wide enough to keep the way back in view. */
+function zoomFor({ phase, motion, offM }: Guidance): number {
+  const pace = Math.min(1, (motion.speedMps ?? 0) / FREEWAY_MPS);
+  const zoom = STANDING_ZOOM + pace * (FREEWAY_ZOOM - STANDING_ZOOM);
+  if (phase.kind !== "offRoute") return zoom;
+  return Math.max(WIDEST_ZOOM, Math.min(zoom, STANDING_ZOOM - Math.log2(offM / SEEN_BEHIND_M)));
 }
 
 function overviewCamera({ track, alongM, motion, destination }: Guidance): MapCamera {

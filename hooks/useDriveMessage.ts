@@ -7,7 +7,7 @@ const SIGNAL_LOST: Message = {
   icon: "locate",
   tone: "warning",
   title: "GPS signal lost",
-  detail: "Guidance goes on once your exact position is known",
+  detail: "Waiting for your precise location",
 };
 
 /** The most urgent thing to say under the manoeuvre. */
@@ -18,9 +18,9 @@ export function useDriveMessage({ guidance, rerouteProblem }: ActiveDrive): Mess
   if (!guidance.hasSignal) return SIGNAL_LOST;
   if (!rerouteProblem) return connection;
   return {
-    icon: "git-branch",
+    icon: "refresh",
     tone: "danger",
-    title: "Off route. Still trying for a new one",
+    title: "Still trying for a new route",
     detail: connection?.tone === "warning" ? connection.title : rerouteProblem,
   };
 }

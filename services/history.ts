@@ -7,7 +7,6 @@ import {
   query,
   setDoc,
   where,
-  writeBatch,
 } from "firebase/firestore";
 import type { QueryConstraint, QueryDocumentSnapshot } from "firebase/firestore";
 import { fromDocument, toDocument } from "@/core/documents";
@@ -23,7 +22,7 @@ export interface HistoryService {
   removeAll(userId: string): Promise<void>;
 }
 
-const DELETES_A_BATCH = 100;
+const DELETES_AT_ONCE = 100;
 
 export function createHistoryService(backend: Backend): HistoryService {
   const trips = backend.collection("trips");
@@ -42,11 +41,9 @@ export function createHistoryService(backend: Backend): HistoryService {
   }
 
   async function removeAll(userId: string): Promise<void> {
-    const found = await read(userId, limit(DELETES_A_BATCH));
-    const batch = writeBatch(backend.firestore);
-    for (const { ref } of found) batch.delete(ref);
-    await batch.commit().catch(refuse);
-    if (found.length === DELETES_A_BATCH) await removeAll(userId);
+    const found = await read(userId, limit(DELETES_AT_ONCE));
+    await Promise.all(found.map(({ ref }) => deleteDoc(ref))).catch(refuse);
+    if (found.length === DELETES_AT_ONCE) await removeAll(userId);
   }
 
   return {

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { distanceToM, nextStepIndex } from "@/core/guidance/outlook";
+import type { Place } from "@/core/places/types";
 import type { Step } from "@/core/routing/types";
 import { useColors } from "@/hooks/useColors";
+import { formatDistance } from "@/lib/format";
 import { FLOATING_SHADOW, FONTS, RADIUS, withOpacity, type Tone } from "@/lib/theme";
 import type { ActiveDrive } from "@/store/driveStore";
 import { ManoeuvreArrow } from "./ManoeuvreArrow";
@@ -12,58 +14,69 @@ import { countdown, GLANCE_TEXT } from "./glance";
 
 export function ManoeuvreBanner({ drive, guidance, rerouteProblem }: ActiveDrive): ReactElement {
   const { onTone } = useColors();
-  const isOffRoute = guidance.phase.kind === "offRoute";
-  if (isOffRoute && !rerouteProblem) {
+  const index = nextStepIndex(guidance);
+  const [step, following] = [guidance.route.steps[index], guidance.route.steps.at(index + 1)];
+
+  if (guidance.phase.kind === "offRoute") {
+    const advice = rerouteProblem
+      ? `Rejoin ${formatDistance(guidance.offM)} back`
+      : "Finding a new way…";
     const icon = <Icon name="git-branch" size={36} ink="onTone" />;
     return (
       <Sign
         tone="danger"
         icon={icon}
         headline="Off route"
-        road="Finding a new way…"
-        label="Off route. Finding a new way."
-      />
+        road={advice}
+        label={`Off route. ${advice}`}
+      >
+        {rerouteProblem !== null && <Then step={step} destination={drive.destination} />}
+      </Sign>
     );
   }
 
-  const index = nextStepIndex(guidance);
-  const [step, following] = [guidance.route.steps[index], guidance.route.steps.at(index + 1)];
   const distance = countdown(distanceToM(guidance, step.alongM));
-  const roadOf = ({ manoeuvre, road, text }: Step): string => {
-    if (manoeuvre === "arrive") return drive.destination.name;
-    return manoeuvre === "depart" ? text : road || text;
-  };
   return (
     <Sign
-      tone={isOffRoute ? "danger" : "accent"}
+      tone="accent"
       icon={<ManoeuvreArrow step={step} size={52} color={onTone} />}
       headline={distance}
       aside={step.roundabout && `Exit ${step.roundabout.exit}`}
-      road={roadOf(step)}
+      road={roadOf(step, drive.destination)}
       label={`${distance}: ${step.text}`}
     >
-      {following && (
-        <View
-          accessible
-          aria-label={`Then: ${following.text}`}
-          style={[styles.then, { borderColor: withOpacity(onTone, 0.25) }]}
-        >
-          <Text {...GLANCE_TEXT} variant="subheading" ink="onTone">
-            Then
-          </Text>
-          <ManoeuvreArrow step={following} size={24} color={onTone} />
-          <Text
-            {...GLANCE_TEXT}
-            variant="subheading"
-            ink="onTone"
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {roadOf(following)}
-          </Text>
-        </View>
-      )}
+      {following && <Then step={following} destination={drive.destination} />}
     </Sign>
+  );
+}
+
+function roadOf({ manoeuvre, road, text }: Step, destination: Place): string {
+  if (manoeuvre === "arrive") return destination.name;
+  return manoeuvre === "depart" ? text : road || text;
+}
+
+function Then({ step, destination }: { step: Step; destination: Place }): ReactElement {
+  const { onTone } = useColors();
+  return (
+    <View
+      accessible
+      aria-label={`Then: ${step.text}`}
+      style={[styles.then, { borderColor: withOpacity(onTone, 0.25) }]}
+    >
+      <Text {...GLANCE_TEXT} variant="subheading" ink="onTone">
+        Then
+      </Text>
+      <ManoeuvreArrow step={step} size={24} color={onTone} />
+      <Text
+        {...GLANCE_TEXT}
+        variant="subheading"
+        ink="onTone"
+        numberOfLines={1}
+        style={styles.fill}
+      >
+        {roadOf(step, destination)}
+      </Text>
+    </View>
   );
 }
 

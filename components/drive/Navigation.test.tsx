@@ -2,14 +2,18 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { Marker, Polygon } from "react-native-maps";
 import { Refusal } from "@/core/refusal";
+import { HOUR_MS } from "@/core/time";
 import { useAlertStore } from "@/store/alertStore";
 import { setOnline } from "@/store/connectionStore";
-import { activeDrive, currentJourney } from "@/store/driveStore";
+import { activeDrive, currentJourney, useSavedDriveStore } from "@/store/driveStore";
+import { clearUserStores } from "@/store/persisted";
 import { useReportQueueStore } from "@/store/reportQueueStore";
 import { useUnsentTripStore } from "@/store/unsentTripStore";
 import { useZoneStore } from "@/store/zoneStore";
+import { recordAbandonedDrive } from "@/tasks/drive/ending";
 import { signInAs } from "@/tests/support/accounts";
 import { hazardAt, highRisk, ONE_TURN, routeThrough } from "@/tests/support/driveRoutes";
+import { driveOn } from "@/tests/support/drives";
 import { navigate, resetDriving } from "@/tests/support/driveScreen";
 import { settle, showMap } from "@/tests/support/renderScreen";
 import { at } from "@/tests/support/roads";
@@ -188,6 +192,28 @@ describe("at the end", () => {
 
     press("Done");
     expect(savedTrips()).toHaveLength(count);
+  });
+
+  test.each([
+    [1, 0],
+    [4, 1],
+  ])("a drive cut off %d hours ago becomes %d trip", async (hours, count) => {
+    await signInAs("premium");
+    useSavedDriveStore.setState({
+      drive: driveOn(routeThrough(ONE_TURN), Date.now() - hours * HOUR_MS),
+    });
+    recordAbandonedDrive();
+    expect(savedTrips()).toHaveLength(count);
+  });
+
+  test("signing out leaves no drive behind", async () => {
+    await signInAs("premium");
+    const { driveTo } = await navigate();
+
+    await act(clearUserStores);
+    await driveTo(5);
+
+    expect([activeDrive(), useSavedDriveStore.getState().drive]).toEqual([null, null]);
   });
 
   test("arriving lets go of background location without waiting for a tap", async () => {

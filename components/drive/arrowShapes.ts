@@ -41,7 +41,7 @@ const RAMP: ArrowShape = {
 const mirrored = (shape: ArrowShape): ArrowShape => ({ ...shape, isMirrored: true });
 
 const SHAPES: Record<Exclude<Manoeuvre, "roundabout" | "arrive">, ArrowShape> = {
-  depart: { ...STRAIGHT, shaft: "M24 42v.1M24 33V15" },
+  depart: STRAIGHT,
   straight: STRAIGHT,
   slightLeft: mirrored(SLIGHT),
   left: mirrored(TURN),

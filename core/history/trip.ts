@@ -1,5 +1,5 @@
-import { decode, encode } from "@googlemaps/polyline-codec";
 import { rulerAt } from "../geo/measure";
+import { decodeLine, encodeLine } from "../geo/polyline";
 import type { LngLat } from "../geo/types";
 import type { Drive } from "../guidance/drive";
 import type { SafetyLabel } from "../routing/types";
@@ -60,7 +60,7 @@ export function durationS({ startedAt, endedAt }: TripFigures): number {
 }
 
 export function lineOf({ polyline }: Trip): LngLat[] {
-  return decode(polyline).map(([lat, lng]) => [lng, lat]);
+  return decodeLine(polyline);
 }
 
 function tripEnd([lng, lat]: LngLat, name: string): TripEnd {
@@ -68,7 +68,7 @@ function tripEnd([lng, lat]: LngLat, name: string): TripEnd {
 }
 
 function encodeToFit(line: LngLat[]): string {
-  const polyline = encode(line.map(([lng, lat]) => [lat, lng]));
+  const polyline = encodeLine(line);
   return polyline.length <= MAX_POLYLINE_LENGTH
     ? polyline
     : encodeToFit(line.filter((_, i) => i % 2 === 0));

@@ -6,13 +6,13 @@ import { ARRIVAL, calls, detourOffer, isStepTopic, previews, warnings, type Cue 
 import { pronounce } from "./spoken";
 
 /** What the voice has said so far. */
-export interface Narration {
+interface Narration {
   route: Route | null;
   covered: string[];
   spokeAtMs: number;
 }
 
-export interface Narrated {
+interface Narrated {
   narration: Narration;
   words: string | null;
 }
