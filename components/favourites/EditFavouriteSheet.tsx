@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_FAVOURITE_NAME_LENGTH, type Favourite } from "@/core/places/favourites";
@@ -28,6 +27,11 @@ export function EditFavouriteSheet({ favourite, onClose }: Props): ReactElement 
     setSaving(false);
   }
 
+  function moveToTop(): void {
+    void move(favourite.id, 0);
+    if (!isRenamed) onClose();
+  }
+
   function removeAndClose(): void {
     onClose();
     void remove(favourite);
@@ -51,17 +55,30 @@ export function EditFavouriteSheet({ favourite, onClose }: Props): ReactElement 
         onChangeText={setTyped}
         onSubmitEditing={saveAndClose}
       />
-      <Section>
+      <Button label="Save" isBusy={isSaving} isDisabled={name === ""} onPress={saveAndClose} />
+      <View style={styles.actions}>
         {!isFirst && (
-          <Row
-            icon="arrow-up"
+          <Button
             label="Move to top"
-            onPress={() => move(favourite.id, 0).then(saveAndClose)}
+            icon="arrow-up"
+            kind="plain"
+            size="small"
+            onPress={moveToTop}
           />
         )}
-        <Row icon="trash-outline" label="Delete favourite" isDestructive onPress={removeAndClose} />
-      </Section>
-      <Button label="Save" isBusy={isSaving} isDisabled={name === ""} onPress={saveAndClose} />
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          kind="plain"
+          size="small"
+          tone="danger"
+          onPress={removeAndClose}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
+});

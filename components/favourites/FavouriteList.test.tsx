@@ -73,7 +73,7 @@ test("a name being typed outlasts a dropped connection", async () => {
 test("a refused deletion puts the favourite back and says why", async () => {
   await openList({ remove: refusing });
   await press("Edit Work");
-  await press(/Delete favourite/);
+  await press("Delete");
   expect(screen.getByText("Work")).toBeOnTheScreen();
   expect(screen.getByText("Not allowed.")).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test("a refused deletion puts the favourite back and says why", async () => {
 test("Undo restores a deleted favourite as it was", async () => {
   const { saved, service } = await openList();
   await press("Edit Home");
-  await press(/Delete favourite/);
+  await press("Delete");
   await press("Undo");
   expect(service.add).toHaveBeenCalledWith(saved[0]);
 });

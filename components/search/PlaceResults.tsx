@@ -49,7 +49,7 @@ export function PlaceResults({ typed, hasStars = false, onPick, children }: Prop
         {children}
         <SearchStatus query={query} search={search} />
         {favourites.length > 0 && (
-          <Section title="Favourites">{favourites.map((place) => row(place, "star"))}</Section>
+          <Section title="Favourites">{favourites.map((place) => row(place, "bookmark"))}</Section>
         )}
         {recents.length > 0 && (
           <Section title="Recent">{recents.map((place) => row(place, "time", "muted"))}</Section>

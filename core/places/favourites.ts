@@ -45,6 +45,7 @@ export function withMoved(favourites: Favourite[], id: string, index: number): F
   return moved.map((favourite, position) => ({ ...favourite, position }));
 }
 
+/** Cut at the end of a word. */
 function shortened(text: string, longest: number): string {
-  return text.length <= longest ? text : `${text.slice(0, longest - 1).trimEnd()}…`;
+  return text.length <= longest ? text : `${text.slice(0, longest - 1).replace(/ \S*$/, "")}…`;
 }

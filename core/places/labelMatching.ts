@@ -25,13 +25,23 @@ export function matchLabels(
   const matches: LabelMatch[] = [];
   const needed = typed.length - missable;
   const leastFit = missable > 0 ? (FIT_TO_MISS_A_WORD * needed) / typed.length : 0;
-  let label = counts.indexOf(needed);
-  while (label !== -1 && matches.length < MAX_LABELS) {
+  for (let label = counts.indexOf(needed); label >= 0; label = counts.indexOf(needed, label + 1)) {
+    if (!isNameTyped(arrays, label, typed)) continue;
     const match = matchLabel(arrays, label, typed);
     if (match.completeness > 0 && match.fit >= leastFit) matches.push(match);
-    label = counts.indexOf(needed, label + 1);
+    if (matches.length === MAX_LABELS) break;
   }
   return matches;
+}
+
+/** A suburb's name alone must not list everything in the suburb. */
+function isNameTyped(arrays: PlaceArrays, label: number, typed: WordMatches[]): boolean {
+  const { labelWordStarts, labelWords, labelWordShares } = arrays;
+  const end = labelWordStarts[label + 1];
+  for (let i = labelWordStarts[label]; i < end && labelWordShares[i] > 0; i++) {
+    if (typed.some((matches) => matches.has(labelWords[i]))) return true;
+  }
+  return false;
 }
 
 function countMatchedWords(arrays: PlaceArrays, typed: WordMatches[]): Uint8Array {

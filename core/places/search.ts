@@ -41,17 +41,12 @@ export function search(
   near?: LngLat,
 ): FoundPlace[] {
   const readings = readingsOf(query, vocabulary);
-  const matched = new Map<string, WordMatches>();
-  const matchOnce = (word: string): WordMatches => {
-    const matches = matched.get(word) ?? vocabulary.match(word);
-    matched.set(word, matches);
-    return matches;
-  };
+  const matchWord = (word: string): WordMatches => vocabulary.match(word);
   const hitsMissing = (missable: number): Hit[] =>
     readings
       .filter(({ words, isRespaced }) => missable === 0 || (words.length > 1 && !isRespaced))
       .flatMap((reading) =>
-        matchLabels(arrays, reading.words.map(matchOnce), missable)
+        matchLabels(arrays, reading.words.map(matchWord), missable)
           .filter(({ place }) => !reading.houseNumber || arrays.placeKinds[place] === STREET)
           .map((match) => toHit(arrays, match, reading, near)),
       );

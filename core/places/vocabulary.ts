@@ -12,11 +12,13 @@ const FIT_LOST_PER_TYPO = 0.28;
 const UNFINISHED_TYPO_FIT = 0.56;
 const LETTERS_FOR_ONE_TYPO = 4;
 const LETTERS_FOR_TWO_TYPOS = 7;
+const MAX_REMEMBERED_WORDS = 100;
 const AFTER_EVERY_LETTER = "~";
 
 /** The index's words in order, so that those with one beginning lie together. */
 export class Vocabulary {
   private readonly words: string[];
+  private readonly recentMatches = new Map<string, WordMatches>();
 
   constructor(sortedWords: string[]) {
     this.words = sortedWords;
@@ -30,7 +32,15 @@ export class Vocabulary {
     return this.firstFrom(prefix) < this.firstAfter(prefix);
   }
 
+  /** Remembers recent words, since each keystroke asks again for all but the last. */
   match(typed: string): WordMatches {
+    if (this.recentMatches.size > MAX_REMEMBERED_WORDS) this.recentMatches.clear();
+    const matches = this.recentMatches.get(typed) ?? this.matchAfresh(typed);
+    this.recentMatches.set(typed, matches);
+    return matches;
+  }
+
+  private matchAfresh(typed: string): WordMatches {
     const matches = this.matchTypos(typed);
     const end = this.firstAfter(typed);
     for (let id = this.firstFrom(typed); id < end; id++) {

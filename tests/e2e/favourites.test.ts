@@ -39,7 +39,7 @@ test("favourites starred in Search are reordered, renamed, deleted and driven to
   await expect(page.getByRole("dialog")).toBeHidden();
   await button(page, "Edit Canal Walk").tap();
   await capture(page, "favourite-edit");
-  await page.getByRole("button", { name: "Delete favourite" }).tap();
+  await button(page, "Delete").tap();
   await saved.toEqual(["Work", "V&A Waterfront"]);
   await capture(page, "favourite-deleted");
 
