@@ -26,7 +26,11 @@ export default defineConfig({
     timezoneId: "Africa/Johannesburg",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The map needs WebGL in software; the rest of the page is much quicker without it.
+      args: ["--enable-unsafe-swiftshader", "--disable-gpu-compositing"],
+    },
   },
   webServer: {
     command: `npx expo ${expoArguments(false).join(" ")}`,

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { COVERAGE_MESSAGE, isCovered } from "@/core/metro/coverage";
 import type { Message } from "@/lib/message";
 import { useMetroStore } from "@/store/metroStore";
@@ -25,6 +24,5 @@ export function useMapMessage(): Message | null {
 
 function useIsOutsideCoverage(): boolean {
   const coverage = useMetroStore((metro) => metro.manifest?.coverage);
-  const at = usePositionStore((position) => position.fix?.at);
-  return useMemo(() => Boolean(coverage && at && !isCovered(coverage, at)), [coverage, at]);
+  return usePositionStore(({ fix }) => Boolean(coverage && fix && !isCovered(coverage, fix.at)));
 }

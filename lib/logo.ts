@@ -3,11 +3,11 @@ import { LIGHT } from "./theme";
 /** A road that bends round a spot. It is drawn on a 100-unit square. */
 export function logoMark(roadColor: string, spotColor: string): string {
   return `
-    <g fill="none" stroke="${roadColor}" stroke-width="9" stroke-linecap="round" stroke-linejoin="round">
-      <path d="M43 84v-3q0-6 7-7a19.5 19.5 0 0 0 0-38q-7-1-7-7v-11" />
-      <path d="M33 26l10-10l10 10" />
+    <g stroke="${roadColor}" stroke-linecap="round" stroke-linejoin="round">
+      <path d="M43 85v-2q0-6 7-7a17.5 17.5 0 0 0 0-34q-7-1-7-7v-8" fill="none" stroke-width="8" />
+      <path d="M32 27l11-13l11 13z" fill="${roadColor}" stroke-width="4" />
     </g>
-    <circle cx="44" cy="55" r="9" fill="${spotColor}" />`;
+    <circle cx="43" cy="59" r="8.5" fill="${spotColor}" />`;
 }
 
 export function logoSvg(cornerRadius: number): string {

@@ -73,6 +73,8 @@ export function withOpacity(hexColor: string, opacity: number): string {
 
 /** The wash behind an icon or a label of the same colour. */
 export function tint(hexColor: string): string {
+  // Amber dark enough to read as text would wash out to beige.
+  if (hexColor === LIGHT.warning) return withOpacity(DARK.warning, 0.18);
   return withOpacity(hexColor, 0.1);
 }
 
@@ -108,6 +110,7 @@ export const RADIUS = { list: 14, control: 16, card: 18, sheet: 28, pill: 999 } 
 
 export const GUTTER = 16;
 export const TOUCH_TARGET = 44;
+export const DISABLED_OPACITY = 0.45;
 // The pale ring is what lifts a dark card off a dark map.
 export const FLOATING_SHADOW =
   "0 3px 12px rgba(0, 0, 0, 0.16), 0 0 0 1px rgba(255, 255, 255, 0.14)";

@@ -12,6 +12,7 @@ import { RouteSheet } from "@/components/route/RouteSheet";
 import { StartBar } from "@/components/route/StartBar";
 import { TripCard } from "@/components/route/TripCard";
 import { useHomeCamera } from "@/hooks/useHomeCamera";
+import { useMapMessage } from "@/hooks/useMapMessage";
 import { useRouteOptions } from "@/hooks/useRouteOptions";
 import { GUTTER } from "@/lib/theme";
 
@@ -19,7 +20,8 @@ export default function MapScreen(): ReactElement {
   const options = useRouteOptions();
   const isTripOpen = options.status !== "closed";
   const planned = options.status === "planned" ? options : undefined;
-  const { cardTop, insets } = useHomeLayout(isTripOpen);
+  const message = useMapMessage();
+  const { cardTop, insets } = useHomeLayout(options, message !== null);
   const { camera, recentre } = useHomeCamera(planned?.plan);
 
   return (
@@ -27,7 +29,9 @@ export default function MapScreen(): ReactElement {
       <View style={styles.map}>
         <HomeMap camera={camera} insets={insets} planned={planned} />
         <MapCredits bottom={insets.bottom} />
-        <TopSlot top={cardTop}>{isTripOpen ? <TripCard /> : <SearchCard />}</TopSlot>
+        <TopSlot top={cardTop} message={message}>
+          {isTripOpen ? <TripCard /> : <SearchCard />}
+        </TopSlot>
         {isTripOpen ? (
           <RouteSheet options={options} restingHeight={insets.bottom} />
         ) : (

@@ -1,5 +1,5 @@
 import { impactAsync } from "expo-haptics";
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { MetroMap } from "@/components/map/MetroMap";
 import { PinFace } from "@/components/map/PinFace";
 import { useDriverPin } from "@/components/map/useDriverPin";
@@ -9,11 +9,13 @@ import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import type { RiskZone } from "@/core/risk/types";
 import { routeAtTap } from "@/core/trip/routeAtTap";
+import { useZoneHighlight } from "@/hooks/useRiskAreas";
 import { useRiskZoneAt } from "@/hooks/useRiskZoneAt";
 import type { PlannedRoutes } from "@/hooks/useRouteOptions";
 import { TOUCH_TARGET } from "@/lib/theme";
 import type { MapPin, MapProps, MapViewport } from "@/providers/map";
 import { usePreferencesStore } from "@/store/preferencesStore";
+import { closeReportSheets, useReportSheetStore } from "@/store/reportSheetStore";
 import { DroppedPinSheet } from "./DroppedPinSheet";
 
 interface Props extends Pick<MapProps, "camera" | "insets"> {
@@ -33,7 +35,11 @@ export function HomeMap({ camera, insets, planned }: Props): ReactElement {
     [drawing.pins, pinAt],
   );
 
+  // A report's sheet takes the place of these.
+  useEffect(() => useReportSheetStore.subscribe(({ view }) => view && setTouched({})), []);
+
   const onTap = (at: LngLat): void => {
+    if (useReportSheetStore.getState().view) return closeReportSheets();
     const routes = planned ? [planned.chosen, ...planned.plan.routes] : [];
     const route = viewport.current && routeAtTap(routes, at, fingerReachM(viewport.current));
     if (route) planned?.choose(route);
@@ -43,6 +49,7 @@ export function HomeMap({ camera, insets, planned }: Props): ReactElement {
 
   const dropPin = (at: LngLat): void => {
     void impactAsync();
+    closeReportSheets();
     setTouched({ pinAt: at });
   };
 
@@ -51,6 +58,7 @@ export function HomeMap({ camera, insets, planned }: Props): ReactElement {
       <MetroMap
         camera={camera}
         insets={insets}
+        areas={useZoneHighlight(zone)}
         lines={drawing.lines}
         pins={pins}
         driver={useDriverPin()}

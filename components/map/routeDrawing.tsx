@@ -34,7 +34,12 @@ export function routeLines(
 }
 
 export function originPin(at: LngLat): MapPin {
-  return { id: "origin", at, label: "Start", face: <PinFace icon="ellipse" tone="muted" /> };
+  return {
+    id: "origin",
+    at,
+    label: "Starting point",
+    face: <PinFace icon="ellipse" tone="muted" />,
+  };
 }
 
 export function destinationPin(at: LngLat): MapPin {

@@ -4,10 +4,10 @@ import { ChoiceCard } from "@/components/ui/ChoiceCard";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { Route } from "@/core/routing/types";
-import { describeTradeOff } from "@/core/trip/routeWording";
+import { describeCrossings, describeTradeOff } from "@/core/trip/routeWording";
 import { listOf } from "@/core/wording";
 import { formatDistance, formatDuration } from "@/lib/format";
-import { ExposureBar } from "./ExposureBar";
+import { ExposureBar, ExposureFigures } from "./Exposure";
 import { SafetyBadge } from "./SafetyBadge";
 
 interface Props {
@@ -16,39 +16,44 @@ interface Props {
   onChoose: () => void;
 }
 
+/** Only the chosen card shows its details, so that the others fit beside it. */
 export function RouteCard({ route, isChosen, onChoose }: Props): ReactElement {
-  const via = route.via.length > 0 ? ` via ${listOf(route.via)}` : "";
   return (
     <ChoiceCard isChosen={isChosen} onChoose={onChoose} style={styles.card}>
-      <View style={styles.headline}>
+      <View style={[styles.line, styles.wrapping]}>
         <Text variant="heading">{formatDuration(route.durationS)}</Text>
+        <Text variant="caption" ink="muted" style={styles.distance}>
+          {formatDistance(route.distanceM)}
+        </Text>
         <SafetyBadge label={route.label} />
       </View>
-      <Text variant="caption" ink="muted">
-        {formatDistance(route.distanceM) + via}
-      </Text>
-      <Text variant="captionStrong">{describeTradeOff(route)}</Text>
+      <Text variant={isChosen ? "captionStrong" : "caption"}>{describeTradeOff(route)}</Text>
       <ExposureBar route={route} />
-      {route.notices.map(({ text }) => (
-        <View key={text} style={styles.notice}>
-          <Icon name="information-circle" size={16} ink="warning" />
-          <Text variant="caption" style={styles.noticeText}>
-            {text}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.line}>
+        <Text variant="small" ink="muted" style={styles.rest}>
+          {route.via.length > 0 && `via ${listOf(route.via)}`}
+        </Text>
+        <Text variant="small">{describeCrossings(route)}</Text>
+      </View>
+      {isChosen && <ExposureFigures route={route} />}
+      {isChosen &&
+        route.notices.map(({ text }) => (
+          <View key={text} style={styles.notice}>
+            <Icon name="information-circle" size={16} ink="warning" />
+            <Text variant="caption" style={styles.rest}>
+              {text}
+            </Text>
+          </View>
+        ))}
     </ChoiceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2 },
-  headline: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
-  notice: { flexDirection: "row", gap: 6, marginTop: 6 },
-  noticeText: { flex: 1 },
+  card: { gap: 4, paddingVertical: 8 },
+  line: { flexDirection: "row", alignItems: "center", columnGap: 8 },
+  wrapping: { flexWrap: "wrap" },
+  distance: { flexGrow: 1 },
+  rest: { flex: 1 },
+  notice: { flexDirection: "row", gap: 6 },
 });

@@ -42,7 +42,7 @@ export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> 
         ...routeLines(chosen, colors),
       ],
       pins: [
-        ...timePins,
+        ...(timePins.length > 1 ? timePins : []),
         ...(hasTypedOrigin ? [originPin(chosen.line[0])] : []),
         destinationPin(chosen.line[chosen.line.length - 1]),
       ],

@@ -20,7 +20,7 @@ export function Slider({ tone = "accent", ...props }: Props): ReactElement {
   const colors = useColors();
   return (
     <NativeSlider
-      aria-label={props.label}
+      accessibilityLabel={props.label}
       value={props.value}
       minimumValue={props.min}
       maximumValue={props.max}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Switch } from "react-native";
 import { useColors } from "@/hooks/useColors";
-import { LIGHT } from "@/lib/theme";
+import { DISABLED_OPACITY, LIGHT } from "@/lib/theme";
 import { Row, type RowProps } from "./Row";
 
 interface Props {
@@ -15,11 +15,12 @@ export function Toggle({ label, isOn, onChange, isDisabled }: Props): ReactEleme
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
       hitSlop={12}
+      style={isDisabled && { opacity: DISABLED_OPACITY }}
       thumbColor={LIGHT.card}
       trackColor={{ false: colors.outline, true: colors.accent }}
     />

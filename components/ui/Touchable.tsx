@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import type { PressableProps, StyleProp, ViewStyle } from "react-native";
+import { DISABLED_OPACITY } from "@/lib/theme";
 
 interface Props extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -19,5 +20,5 @@ export function Touchable({ style, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -15,8 +15,8 @@ test.each([
     { precincts: ["Langa"], hazards: 2, extraS: 10 },
     "No slower, avoids Langa, plus 2 reported hazards",
   ],
-  [{ extraS: 180 }, "3 min longer, avoids no risk zone or hazard"],
-  [{}, "As quick as any route, with no detour for risk"],
+  [{ extraS: 180 }, "3 min longer, avoids nothing extra"],
+  [{}, "No detour, avoids nothing extra"],
 ])("a route that avoids %j says so", (avoids, sentence) => {
   expect(describeTradeOff(routeAvoiding(avoids))).toBe(sentence);
 });

@@ -15,19 +15,16 @@ function minutes(seconds: number): number {
 }
 
 /** What the route gains over the plain quickest one, and at what price. */
-export function describeTradeOff({ avoids }: Route): string {
+export function describeTradeOff({ avoids, label }: Route): string {
   const extraMinutes = minutes(avoids.extraS);
   const avoided = [
     ...(avoids.precincts.length > 0 ? [listOf(avoids.precincts, MOST_NAMES)] : []),
     ...(avoids.hazards > 0 ? [countOf(avoids.hazards, "reported hazard")] : []),
   ].join(", plus ");
 
-  if (avoided === "") {
-    return extraMinutes > 0
-      ? `${extraMinutes} min longer, avoids no risk zone or hazard`
-      : "As quick as any route, with no detour for risk";
-  }
-  return `${extraMinutes > 0 ? `${extraMinutes} min longer` : "No slower"}, avoids ${avoided}`;
+  if (extraMinutes > 0) return `${extraMinutes} min longer, avoids ${avoided || "nothing extra"}`;
+  if (avoided !== "") return `No slower, avoids ${avoided}`;
+  return label === "Clear" ? "No detour needed" : "No detour, avoids nothing extra";
 }
 
 export function describeCrossings({ label, crossings, hazards }: Route): string {

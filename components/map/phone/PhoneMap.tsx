@@ -2,7 +2,7 @@ import { Fragment, useEffect, useRef, useState, type ReactElement } from "react"
 import { Platform, StyleSheet, type LayoutRectangle } from "react-native";
 import MapView, { type MapPressEvent } from "react-native-maps";
 import { useLatest } from "@/hooks/useLatest";
-import { NO_INSETS, type MapProps } from "@/providers/map";
+import { driverZIndex, NO_INSETS, type MapProps } from "@/providers/map";
 import { initialView, measureViewport, moveCamera } from "./camera";
 import { fromLatLng } from "./coordinates";
 import { Areas, Lines, Pin, Pins } from "./layers";
@@ -12,6 +12,7 @@ import { TileLayer } from "./TileLayer";
 export function PhoneMap(props: MapProps): ReactElement {
   const { camera, insets = NO_INSETS, driver, offlineTiles } = props;
   const map = useRef<MapView>(null);
+  const moves = useRef(0);
   const [firstView] = useState(() => initialView(camera));
   const [isReady, setReady] = useState(false);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
@@ -24,11 +25,20 @@ export function PhoneMap(props: MapProps): ReactElement {
 
   const reportViewport = async (): Promise<void> => {
     if (!canMove || !map.current) return;
-    props.onViewportChange?.(await measureViewport(map.current, layout, insets));
+    const movesBefore = moves.current;
+    const viewport = await measureViewport(map.current, layout, insets);
+    // A following camera never rests for long, so there a slightly old viewport has to do.
+    if (moves.current === movesBefore || camera.kind === "follow")
+      props.onViewportChange?.(viewport);
   };
   // A map that opens where it is wanted never moves, and so never comes to rest.
   const latestReporter = useLatest(reportViewport);
   useEffect(() => void latestReporter.current(), [latestReporter, isReady, layout]);
+
+  const reportMove = (): void => {
+    moves.current += 1;
+    props.onMoveStart?.();
+  };
 
   const reportTap = ({ nativeEvent }: MapPressEvent): void => {
     if (nativeEvent.action !== "marker-press") props.onTap?.(fromLatLng(nativeEvent.coordinate));
@@ -52,7 +62,7 @@ export function PhoneMap(props: MapProps): ReactElement {
       onMapReady={() => setReady(true)}
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       onRegionChangeComplete={reportViewport}
-      onRegionChangeStart={() => props.onMoveStart?.()}
+      onRegionChangeStart={reportMove}
       // Apple Maps reports no drag while it scrolls, so there the touch itself is watched.
       {...Platform.select({
         ios: { onTouchMove: props.onPan },
@@ -70,7 +80,7 @@ export function PhoneMap(props: MapProps): ReactElement {
         <Lines lines={props.lines} />
       </Fragment>
       <Pins pins={props.pins} />
-      {driver && <Pin key={driver.id} pin={driver} zIndex={props.pins?.length ?? 0} />}
+      {driver && <Pin key={driver.id} pin={driver} zIndex={driverZIndex(props)} />}
     </MapView>
   );
 }

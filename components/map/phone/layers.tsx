@@ -71,5 +71,5 @@ export const Pin = memo(function Pin({ pin, zIndex }: PinProps): ReactElement {
 });
 
 export const Pins = memo(function Pins({ pins = [] }: { pins?: MapPin[] }): ReactElement[] {
-  return pins.map((pin, index) => <Pin key={pin.id} pin={pin} zIndex={index} />);
+  return pins.map((pin, index) => <Pin key={pin.id} pin={pin} zIndex={1 + index} />);
 });

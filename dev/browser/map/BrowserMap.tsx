@@ -2,7 +2,7 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import type { Map as LibreMap } from "maplibre-gl";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { NO_INSETS, type MapProps } from "@/providers/map";
+import { driverZIndex, NO_INSETS, type MapProps } from "@/providers/map";
 import { BrowserPin } from "./BrowserPin";
 import { createMap, moveCamera } from "./createMap";
 import { forwardEvents } from "./events";
@@ -39,7 +39,14 @@ export function BrowserMap(props: MapProps): ReactElement {
   return (
     <div ref={container} data-testid="map" style={{ position: "absolute", inset: 0, zIndex: 0 }}>
       {map &&
-        allPins.map((pin, index) => <BrowserPin key={pin.id} map={map} pin={pin} zIndex={index} />)}
+        allPins.map((pin, index) => (
+          <BrowserPin
+            key={pin.id}
+            map={map}
+            pin={pin}
+            zIndex={pin === driver ? driverZIndex(props) : 1 + index}
+          />
+        ))}
     </div>
   );
 }

@@ -11,20 +11,26 @@ const SIZES = [
 export async function capture(page, name) {
   if (!TAKES_SCREENSHOTS || !name.match(process.env.SCREENSHOT_NAMES ?? "")) return;
   test.setTimeout(test.info().timeout + 60_000);
-  for (const colorScheme of ["dark", "light"]) {
-    await page.emulateMedia({ colorScheme });
-    for (const size of SIZES) {
-      await page.setViewportSize(size);
+  await page
+    .getByTestId("dev-tab")
+    .evaluateAll((tabs) => tabs.forEach((tab) => (tab.style.opacity = 0)));
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    for (const colorScheme of ["dark", "light"]) {
+      await page.emulateMedia({ colorScheme });
       await waitUntilDrawn(page);
       await page.screenshot({
         path: `build/screenshots/${name}-${colorScheme}-${size.width}.png`,
-        style: '[data-testid="dev-tab"] { visibility: hidden }',
       });
     }
   }
 }
 
 async function waitUntilDrawn(page) {
+  // Media queries are looked at once a frame, and frames are slow without a graphics card.
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
   await page.waitForTimeout(400);
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid="map"]')].every(
