@@ -1,7 +1,8 @@
+// Lets Expo follow this file's imports of TypeScript.
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-
-const APP_ID = "za.co.ompad.app";
-const ACCENT = "#1366E2";
+import { APP_ID } from "./core/appId";
+import { DARK, LIGHT } from "./lib/theme";
 
 const config: ExpoConfig = {
   name: "Ompad",
@@ -26,7 +27,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
-      backgroundColor: ACCENT,
+      backgroundColor: LIGHT.accent,
     },
     // Libraries ask for these, but the system's own pickers need none of them.
     blockedPermissions: [
@@ -42,8 +43,8 @@ const config: ExpoConfig = {
       {
         image: "./assets/splash.png",
         imageWidth: 120,
-        backgroundColor: "#F6F7F8",
-        dark: { backgroundColor: "#0F0F0F" },
+        backgroundColor: LIGHT.page,
+        dark: { backgroundColor: DARK.page },
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
@@ -72,7 +73,7 @@ const config: ExpoConfig = {
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: LIGHT.accent }],
   ],
 };
 
