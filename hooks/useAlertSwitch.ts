@@ -13,6 +13,8 @@ export async function turnAlertsOn({ alerts, push }: AlertServices): Promise<voi
   const userId = currentAccount().user?.id;
   const earlier = useAlertStore.getState().device;
   const device = await push.register();
+  const wasSwitchedMeanwhile = useAlertStore.getState().device !== earlier;
+  if (wasSwitchedMeanwhile) return;
   if (device) await alerts.register(device);
   if (currentAccount().user?.id !== userId) return;
 

@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useCallback, useEffect } from "react";
-import { useShallow } from "zustand/react/shallow";
-import { coarsen, type Alert } from "@/core/alerts/alert";
+import { useCallback, useEffect, useState } from "react";
+import { areaFor, type Alert } from "@/core/alerts/alert";
+import type { LngLat } from "@/core/geo/types";
 import { MINUTE_MS } from "@/core/time";
 import { useServices } from "@/providers/services";
 import { openAlert, showAlert, useAlertStore } from "@/store/alertStore";
@@ -47,9 +47,20 @@ function useFreshRegistration(isOn: boolean): void {
 
 function useFreshArea(isOn: boolean): void {
   const { alerts } = useServices();
-  const area = usePositionStore(useShallow(({ fix }) => (isOn && fix ? coarsen(fix.at) : null)));
+  const [area, setArea] = useState<LngLat | null>(null);
+  useEffect(() => {
+    if (!isOn) return;
+    const follow = (): void => {
+      const { fix } = usePositionStore.getState();
+      setArea((earlier) => fix && areaFor(fix.at, earlier));
+    };
+    follow();
+    return usePositionStore.subscribe(follow);
+  }, [isOn]);
+
   useQuery({
     queryKey: ["alertArea", area],
+    enabled: isOn,
     queryFn: area ? () => alerts.setArea(area).then(() => null) : skipToken,
     refetchInterval: RENEW_AREA_EVERY_MS,
     retry: true,

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { isLive } from "@/core/reports/lifetime";
+import { isLive, nextExpiry } from "@/core/reports/lifetime";
 import type { Report } from "@/core/reports/types";
 import { DAY_MS } from "@/core/time";
 
@@ -16,11 +16,7 @@ export function useLiveReports(reports: readonly Report[]): Report[] {
 
   useEffect(() => {
     if (live.length === 0) return;
-    const nextExpiry = live.reduce(
-      (soonest, { expiresAt }) => Math.min(soonest, expiresAt),
-      Infinity,
-    );
-    const waitMs = Math.min(nextExpiry - Date.now(), LONGEST_WAIT_MS);
+    const waitMs = Math.min(nextExpiry(live) - Date.now(), LONGEST_WAIT_MS);
     // A timer can fire a moment early, and an unchanged time would set no new one.
     const timer = setTimeout(
       () => setCheckedAt((last) => Math.max(last + 1, Date.now())),

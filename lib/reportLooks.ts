@@ -13,13 +13,13 @@ export const REPORT_LOOKS: Record<ReportType, ReportLook> = {
   incident: {
     label: "Incident",
     examples: "Crime or a crash",
-    icon: "alert-circle",
+    icon: "alert",
     tone: "danger",
   },
   closure: {
     label: "Road closure",
     examples: "No way through",
-    icon: "remove-circle",
+    icon: "ban",
     tone: "danger",
   },
   pothole: { label: "Pothole", examples: "Broken surface", icon: "disc", tone: "warning" },

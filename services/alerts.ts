@@ -1,4 +1,3 @@
-import { encode } from "@googlemaps/polyline-codec";
 import { coarsen } from "@/core/alerts/alert";
 import {
   clearActiveRoute,
@@ -9,6 +8,7 @@ import {
   type Device,
 } from "@/core/api/alerts";
 import type { Endpoint } from "@/core/api/endpoint";
+import { encodeLine } from "@/core/geo/polyline";
 import type { LngLat } from "@/core/geo/types";
 import { createTurns } from "@/core/turns";
 import type { Backend } from "./backend";
@@ -34,8 +34,7 @@ export function createAlertService(backend: Backend): AlertService {
     register: (device) => callInTurn(registerDevice, device),
     unregister: (device) => callInTurn(unregisterDevice, device),
     setArea: (position) => callInTurn(setAlertArea, { near: coarsen(position) }),
-    setActiveRoute: (line) =>
-      callInTurn(setActiveRoute, { polyline: encode(line.map(([lng, lat]) => [lat, lng])) }),
+    setActiveRoute: (line) => callInTurn(setActiveRoute, { polyline: encodeLine(line) }),
     clearActiveRoute: () => callInTurn(clearActiveRoute, {}),
   };
 }

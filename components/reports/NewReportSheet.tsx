@@ -21,7 +21,14 @@ export function NewReportSheet({ draft }: { draft: ReportDraft }): ReactElement 
   const sending = useSendReport();
   const isPickingPhoto = useIsMutating({ mutationKey: PHOTO_PICKING }) > 0;
   const [isLeaving, setLeaving] = useState(false);
+  const [isChangingType, setChangingType] = useState(false);
+  const type = isChangingType ? null : draft.type;
   const wouldLoseWork = draft.note.trim() !== "" || draft.photo !== null;
+
+  const chooseType = (chosen: ReportType): void => {
+    changeDraft({ type: chosen });
+    setChangingType(false);
+  };
 
   const close = (): void => {
     // The driver has to see the answer, since a refusal means that nothing was reported.
@@ -44,16 +51,16 @@ export function NewReportSheet({ draft }: { draft: ReportDraft }): ReactElement 
   }
   return (
     <Sheet
-      title={draft.type ? "New report" : "What do you see?"}
+      title={type ? "New report" : "What do you see?"}
       subtitle="Other drivers won't see who sent it"
       isEasilyDismissed={!wouldLoseWork && !sending.isPending}
       onClose={close}
     >
-      {draft.type === null ? (
-        <TypeGrid chosen={null} onChoose={(type) => changeDraft({ type })} />
+      {type === null ? (
+        <TypeGrid chosen={draft.type} onChoose={chooseType} />
       ) : (
         <>
-          <DraftFields draft={draft} type={draft.type} />
+          <DraftFields draft={draft} type={type} onChangeType={() => setChangingType(true)} />
           <ErrorBanner error={sending.error} />
           <Button
             label="Send report"
@@ -67,7 +74,13 @@ export function NewReportSheet({ draft }: { draft: ReportDraft }): ReactElement 
   );
 }
 
-function DraftFields({ draft, type }: { draft: ReportDraft; type: ReportType }): ReactElement {
+interface FieldsProps {
+  draft: ReportDraft;
+  type: ReportType;
+  onChangeType: () => void;
+}
+
+function DraftFields({ draft, type, onChangeType }: FieldsProps): ReactElement {
   return (
     <>
       <Section>
@@ -75,7 +88,7 @@ function DraftFields({ draft, type }: { draft: ReportDraft; type: ReportType }):
           leading={<TypeTile type={type} shape="disc" />}
           label={REPORT_LOOKS[type].label}
           value="Change"
-          onPress={() => changeDraft({ type: null })}
+          onPress={onChangeType}
         />
         <DraftPlaceRow draft={draft} />
       </Section>

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "../api/endpoint";
+import { distanceM } from "../geo/measure";
 import type { LngLat } from "../geo/types";
 import { REPORT_TYPES, type ReportType } from "../reports/types";
 
@@ -25,4 +26,11 @@ export function coarsen([lng, lat]: LngLat): LngLat {
   const snap = (degrees: number): number =>
     Math.round(degrees * GRID_LINES_A_DEGREE) / GRID_LINES_A_DEGREE;
   return [snap(lng), snap(lat)];
+}
+
+const AREA_RADIUS_M = 400;
+
+/** Areas overlap, so that a phone parked on a grid line doesn't keep sending both neighbours. */
+export function areaFor(position: LngLat, earlier: LngLat | null): LngLat {
+  return earlier && distanceM(earlier, position) <= AREA_RADIUS_M ? earlier : coarsen(position);
 }

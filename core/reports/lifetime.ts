@@ -22,6 +22,11 @@ export function latestExpiry({ type, createdAt }: Dated): number {
   return createdAt + MOST_LIFETIMES * LIFETIME_MS[type];
 }
 
+/** When the first of some reports ends; never, if there are none. */
+export function nextExpiry(reports: readonly Report[]): number {
+  return reports.reduce((soonest, { expiresAt }) => Math.min(soonest, expiresAt), Infinity);
+}
+
 /** A live report shows on the map, steers routes and takes votes. */
 export function isLive(report: Pick<Report, "status" | "expiresAt">, now: number): boolean {
   return report.status === "active" && report.expiresAt > now;

@@ -1,9 +1,9 @@
-import { decode } from "@googlemaps/polyline-codec";
 import { MAX_ALERT_RADIUS_KM } from "@/core/account/account";
 import { coarsen } from "@/core/alerts/alert";
 import { describeReach, type Whereabouts } from "@/core/alerts/reach";
 import { fromDocument, toDocument } from "@/core/documents";
 import { boundsAround, boundsContain } from "@/core/geo/bounds";
+import { decodeLine } from "@/core/geo/polyline";
 import type { LngLat } from "@/core/geo/types";
 import { METRO } from "@/core/metro/metro";
 import { Refusal } from "@/core/refusal";
@@ -62,8 +62,4 @@ export async function findDriversAround(at: LngLat): Promise<[string, Whereabout
   return [...drivers].filter(
     ([, whereabouts]) => describeReach(at, whereabouts, MAX_ALERT_RADIUS_KM) !== null,
   );
-}
-
-function decodeLine(polyline: string): LngLat[] {
-  return decode(polyline).map(([lat, lng]) => [lng, lat]);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { encode } from "@googlemaps/polyline-codec";
 import {
   clearActiveRoute,
   registerDevice,
@@ -8,6 +7,7 @@ import {
   unregisterDevice,
 } from "@/core/api/alerts";
 import { travel } from "@/core/geo/measure";
+import { encodeLine } from "@/core/geo/polyline";
 import { alertFunctions } from "@/functions/alerts";
 import { collection } from "@/functions/platform/firebase";
 import { callerOf, driver } from "../support/functions";
@@ -37,7 +37,7 @@ async function driverPassing(awayM) {
   const { user } = await subscriber({ awayM: 15_000 });
   const nearest = travel(SPOT, awayM, 0);
   const line = [travel(nearest, 15_000, 90), travel(nearest, 1000, 270)];
-  await call(setActiveRoute, { polyline: encode(line.map(([lng, lat]) => [lat, lng])) }, user);
+  await call(setActiveRoute, { polyline: encodeLine(line) }, user);
   return user;
 }
 
