@@ -1,10 +1,14 @@
 import { renderHook } from "@testing-library/react-native";
+import { PACK_FORMAT } from "@/core/pack/manifest";
 import { ServicesContext } from "@/providers/services";
 import { setManifest } from "@/store/metroStore";
+import { recordPacks } from "@/store/packStore";
 import { signInAs } from "@/tests/support/accounts";
 import { useSpeedSharing } from "./useSpeedSharing";
 
-const ROUTE = { traffic: "typical", stretches: [{ id: 7, fromM: 600, toM: 1000 }] };
+const ROUTE = { stretches: [{ id: 7, fromM: 600, toM: 1000 }] };
+
+afterEach(() => recordPacks({ installed: null }));
 
 /** What is sent during two minutes at 72 km/h. */
 function sentWhileDriving(routeAt = (_second) => ROUTE) {
@@ -33,10 +37,10 @@ test("nothing is sent once the setting is off", async () => {
   expect(sentWhileDriving()).toEqual([]);
 });
 
-test("nothing is sent from a route planned offline", async () => {
+test("nothing is sent while the offline pack has older roads", async () => {
   await signInAs("premium");
-  const offline = { ...ROUTE, traffic: "none" };
-  expect(sentWhileDriving(() => offline)).toEqual([]);
+  await recordPacks({ installed: { manifest: { format: PACK_FORMAT, metroVersion: "v0" } } });
+  expect(sentWhileDriving()).toEqual([]);
 });
 
 test("a reroute drops the old route's stretches", async () => {

@@ -5,6 +5,7 @@ import { advanceSampler, startSampler, type Mark, type Sampler } from "@/core/tr
 import { useServices } from "@/providers/services";
 import { currentAccount } from "@/store/accountStore";
 import { useMetroStore } from "@/store/metroStore";
+import { readyPack, usePackStore } from "@/store/packStore";
 
 /** Gives a stable function to call with each fix that is on the route. */
 export function useSpeedSharing(): (route: Route, mark: Mark) => void {
@@ -14,7 +15,7 @@ export function useSpeedSharing(): (route: Route, mark: Mark) => void {
   return useCallback(
     (route, mark) => {
       const metroVersion = useMetroStore.getState().manifest?.version;
-      if (!metroVersion || !mayShare(route)) {
+      if (!metroVersion || !mayShare(metroVersion)) {
         sampling.current = null;
         return;
       }
@@ -31,10 +32,11 @@ export function useSpeedSharing(): (route: Route, mark: Mark) => void {
   );
 }
 
-function mayShare(route: Route): boolean {
+function mayShare(metroVersion: string): boolean {
   const { user, settings } = currentAccount();
-  // A route with no traffic may come from an older offline pack, whose stretch ids differ.
-  return user !== null && settings.shareSpeeds && route.traffic !== "none";
+  // The route may have come from the offline pack, and an older pack has other stretch ids.
+  const packVersion = readyPack(usePackStore.getState())?.metroVersion ?? metroVersion;
+  return user !== null && settings.shareSpeeds && packVersion === metroVersion;
 }
 
 // They would be stale by the next chance to send, and are no reason to distract a driver.
