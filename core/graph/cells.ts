@@ -26,8 +26,8 @@ export function createDistanceGrid(): Int8Array {
   return new Int8Array(COLUMNS * ROWS).fill(FAR_CELLS);
 }
 
-/** Cells more than `radiusCells` from the bounds stay as they were. */
-export function markBounds(grid: Int8Array, bounds: Bounds, radiusCells: number): void {
+/** Marks no cell nearer than `least`, and leaves those beyond `radiusCells` as they were. */
+export function markBounds(grid: Int8Array, bounds: Bounds, radiusCells: number, least = 0): void {
   const left = columnAt(bounds[0]);
   const bottom = rowAt(bounds[1]);
   const right = columnAt(bounds[2]);
@@ -36,7 +36,7 @@ export function markBounds(grid: Int8Array, bounds: Bounds, radiusCells: number)
   const lastColumn = Math.min(COLUMNS - 1, right + radiusCells);
   for (let row = Math.max(0, bottom - radiusCells); row <= lastRow; row++) {
     for (let column = Math.max(0, left - radiusCells); column <= lastColumn; column++) {
-      const distance = Math.max(0, bottom - row, row - top, left - column, column - right);
+      const distance = Math.max(least, bottom - row, row - top, left - column, column - right);
       const cell = row * COLUMNS + column;
       if (distance < grid[cell]) grid[cell] = distance;
     }

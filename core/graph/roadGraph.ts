@@ -55,14 +55,17 @@ export function armCount(graph: RoadGraph, node: number): number {
   return graph.nodeFirstExit[node + 1] - graph.nodeFirstExit[node];
 }
 
-/** The arcs that may be driven from where this one ends, its own opposite included. */
+/** The arcs that leave the end of this one, its opposite and those against a one-way included. */
+export function armsAfter({ arcHead, nodeFirstExit, exits }: RoadGraph, arc: number): number[] {
+  const node = arcHead[arc];
+  const arms: number[] = [];
+  for (let i = nodeFirstExit[node]; i < nodeFirstExit[node + 1]; i++) arms.push(exits[i]);
+  return arms;
+}
+
+/** The arcs that may be driven from the end of this one, its opposite included. */
 export function arcsAfter(graph: RoadGraph, arc: number): number[] {
-  const node = graph.arcHead[arc];
-  const arcs: number[] = [];
-  for (let i = graph.nodeFirstExit[node]; i < graph.nodeFirstExit[node + 1]; i++) {
-    if (isDrivable(graph, graph.exits[i])) arcs.push(graph.exits[i]);
-  }
-  return arcs;
+  return armsAfter(graph, arc).filter((arm) => isDrivable(graph, arm));
 }
 
 /** Every edge that touches the bounds, and a few that lie near them. */

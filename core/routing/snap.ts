@@ -76,7 +76,7 @@ function bestSpots(
   handicapM: (spot: RoadSpot) => number,
 ): RoadSpot[] {
   for (const radiusM of SEARCH_RADII_M) {
-    const spots = spotsNear(graph, point, radiusM);
+    const spots = spotsNear(graph, point, radiusM).filter((spot) => arcsAt(graph, spot).length > 0);
     const scoresM = spots.map((spot) => {
       const privateM = graph.edgeEstate[spot.arc >> 1]
         ? Math.max(PRIVATE_HANDICAP_M, spot.awayM)

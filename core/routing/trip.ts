@@ -1,4 +1,5 @@
 import { distanceM } from "../geo/measure";
+import { spotsNear } from "../graph/nearby";
 import type { RoadGraph } from "../graph/roadGraph";
 import { Refusal } from "../refusal";
 import type { RoadReport } from "../reports/types";
@@ -28,6 +29,7 @@ export interface Trip {
 }
 
 const SAME_PLACE_M = 5;
+const BESIDE_END_M = 200;
 
 /** Trips share their large working arrays, so each is good only until the next is made. */
 export function createTripMaker(graph: RoadGraph, levels: number[]): (input: PlanInput) => Trip {
@@ -53,7 +55,7 @@ export function createTripMaker(graph: RoadGraph, levels: number[]): (input: Pla
     }
 
     const endLegs = [...origin.legs, ...destination.legs];
-    focus.startTrip(graph, endLegs, input.avoidZones);
+
     return {
       input,
       graph,
@@ -68,6 +70,12 @@ export function createTripMaker(graph: RoadGraph, levels: number[]): (input: Pla
       focus,
     };
   };
+}
+
+/** A turn restriction can leave a car park as the only way out of a public lane. */
+export function openEstatesAtEnds({ graph, origin, destination, estates }: Trip): void {
+  const spots = [origin, destination].flatMap(({ at }) => spotsNear(graph, at, BESIDE_END_M));
+  estates.push(...new Set(spots.map(({ arc }) => graph.edgeEstate[arc >> 1])));
 }
 
 export function levelOf({ graph, levels }: Trip, arc: number): number {

@@ -1,26 +1,27 @@
 import type { Rules } from "../costs/rules";
-
-import { quickestOf, type Candidate, type Search } from "./candidate";
+import { arcsOf, quickestOf, type Candidate, type Search } from "./candidate";
 import { MAX_ROUTES, shortlist } from "./shortlist";
 
-// Beyond these, an alternative that is neither quicker nor safer is not worth a card.
+/** A lone route is worth a harder try, and a riskier companion, than a pair is. */
+const TRIES = [
+  { whenFewerThan: MAX_ROUTES, surcharge: 0.4 },
+  { whenFewerThan: 2, surcharge: 1 },
+];
+const MAX_COST_FACTOR = { second: 2.2, third: 1.5 };
 const MAX_TIME_FACTOR = 1.3;
-const MAX_COST_FACTOR = 1.5;
 
 /** Adds an ordinary alternative to a short list that has room, if there is a sensible one. */
-export function withAlternative(search: Search, rules: Rules, chosen: Candidate[]): Candidate[] {
-  if (chosen.length === MAX_ROUTES) return chosen;
-  const usedArcs = new Set<number>();
-  for (const { legs } of chosen) legs.forEach(({ arc }) => usedArcs.add(arc));
-  const other = search({ ...rules, usedArcs });
-  return other && isSensible(other, chosen) ? shortlist([...chosen, other]) : chosen;
+export function withAlternative(search: Search, rules: Rules, routes: Candidate[]): Candidate[] {
+  return TRIES.reduce((chosen, { whenFewerThan, surcharge }) => {
+    if (chosen.length >= whenFewerThan) return chosen;
+    const other = search({ ...rules, usedRoads: { arcs: arcsOf(chosen), surcharge } });
+    return other && isSensible(other, chosen) ? shortlist([...chosen, other]) : chosen;
+  }, routes);
 }
 
 function isSensible(other: Candidate, chosen: Candidate[]): boolean {
   const quickest = quickestOf(chosen);
   if (other.cost < quickest.cost) return true;
-  return (
-    other.durationS <= quickest.durationS * MAX_TIME_FACTOR &&
-    other.cost <= quickest.cost * MAX_COST_FACTOR
-  );
+  const maxCost = quickest.cost * MAX_COST_FACTOR[chosen.length === 1 ? "second" : "third"];
+  return other.durationS <= quickest.durationS * MAX_TIME_FACTOR && other.cost <= maxCost;
 }

@@ -41,3 +41,9 @@ export function cheapestOf(candidates: Candidate[]): Candidate {
 export function quickestOf(candidates: Candidate[]): Candidate {
   return candidates.reduce((best, next) => (next.durationS < best.durationS ? next : best));
 }
+
+export function arcsOf(candidates: Candidate[]): Set<number> {
+  const arcs = new Set<number>();
+  for (const { legs } of candidates) for (const { arc } of legs) arcs.add(arc);
+  return arcs;
+}

@@ -1,10 +1,12 @@
 import { totalLengthM } from "../leg";
-import { quickestOf, type Candidate } from "./candidate";
+import { arcsOf, quickestOf, type Candidate } from "./candidate";
 
 export const MAX_ROUTES = 3;
 const MAX_DETOUR_FACTOR = 1.4;
 const MAX_DETOUR_S = 600;
 const MAX_SHARED = 0.85;
+// Going round the other side of a block is no other route.
+const MIN_DIFFERENCE_M = 700;
 
 /** No route may be slower than the quickest by both 40% and ten minutes. */
 export function detourLimitS(quickestS: number): number {
@@ -30,7 +32,8 @@ export function shortlist(candidates: Candidate[]): Candidate[] {
 
 function areNearCopies(a: Candidate, b: Candidate): boolean {
   if (a === b) return true;
-  const edges = new Set(a.legs.map(({ arc }) => arc >> 1));
-  const sharedM = totalLengthM(b.legs.filter(({ arc }) => edges.has(arc >> 1)));
-  return sharedM > MAX_SHARED * Math.min(totalLengthM(a.legs), totalLengthM(b.legs));
+  const arcs = arcsOf([a]);
+  const sharedM = totalLengthM(b.legs.filter(({ arc }) => arcs.has(arc)));
+  const shorterM = Math.min(totalLengthM(a.legs), totalLengthM(b.legs));
+  return sharedM > MAX_SHARED * shorterM || shorterM - sharedM < MIN_DIFFERENCE_M;
 }

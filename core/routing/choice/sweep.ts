@@ -3,7 +3,7 @@ import type { Candidate, Search } from "./candidate";
 import type { Pass } from "./passes";
 import { detourLimitS } from "./shortlist";
 
-export const MAX_LAMBDA = 1500;
+const MAX_LAMBDA = 1500;
 const MAX_REFINEMENTS = 3;
 const MIN_EXPOSURE_GAIN = 0.05;
 // A search counts small roads and turns for more than they take, so its λ has to be a little higher.

@@ -14,7 +14,12 @@ export function searchFor(trip: Trip, finder: PathFinder): Search {
   }
 
   return (rules) => {
-    const key = [rules.caution, rules.stayOnFreeways, rules.lambda, rules.usedArcs?.size].join();
+    const key = [
+      rules.caution,
+      rules.stayOnFreeways,
+      rules.lambda,
+      rules.usedRoads?.surcharge,
+    ].join();
     const known = unzoned.get(key);
     if (known !== undefined && stillStands(known, rules)) return known;
     const legs = finder.find(rules);

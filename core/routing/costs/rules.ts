@@ -2,6 +2,9 @@ import type { ZoneToAvoid } from "../types";
 import { POTHOLE_S } from "./risk";
 import type { Tallies } from "./tallies";
 
+/** Seconds for each metre inside the driver's zones. Infinity bans one; one left out is free. */
+export type ZoneRates = ReadonlyMap<ZoneToAvoid, number>;
+
 /** All that one search bans and dislikes. */
 export interface Rules {
   /** How it treats level 3 and incidents. With none, it ignores closures too. */
@@ -9,10 +12,9 @@ export interface Rules {
   stayOnFreeways: boolean;
   /** Seconds of driving that one unit of exposure is worth. */
   lambda: number;
-  /** Seconds for each metre inside the driver's zones. Infinity bans one; one left out is free. */
-  zoneRates: ReadonlyMap<ZoneToAvoid, number> | null;
-  /** The arcs of routes already found, when the search is for a different one. */
-  usedArcs: ReadonlySet<number> | null;
+  zoneRates: ZoneRates | null;
+  /** In a search for a different route, the arcs of those found so far take this much longer. */
+  usedRoads: { arcs: ReadonlySet<number>; surcharge: number } | null;
 }
 
 /** What an ordinary navigation app would do. */
@@ -21,7 +23,7 @@ export const PLAIN_RULES: Rules = {
   stayOnFreeways: false,
   lambda: 0,
   zoneRates: null,
-  usedArcs: null,
+  usedRoads: null,
 };
 
 // Once the ban is lifted, a kilometre of freeway is still better than 100 m more of streets.

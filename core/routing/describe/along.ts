@@ -1,8 +1,8 @@
 import { rulerAt } from "../../geo/measure";
-import { labelOf, stretchOf, type RoadGraph } from "../../graph/roadGraph";
+import { stretchOf } from "../../graph/roadGraph";
 import type { RoadReport } from "../../reports/types";
 import type { RiskLevel } from "../../risk/types";
-import { lengthOf, type Leg } from "../leg";
+import type { Leg } from "../leg";
 import type { Trip } from "../trip";
 import type { RouteHazard, Span, Stretch, ZoneCrossing } from "../types";
 import type { Course } from "./course";
@@ -14,7 +14,6 @@ interface Run extends Span {
 }
 
 const SLOW_FACTOR = 1.7;
-const MIN_SECOND_VIA_SHARE = 0.15;
 
 export function zoneCrossings({ graph, levels }: Trip, course: Course): ZoneCrossing[] {
   return runsOf(course, (arc) => graph.edgePrecinct[arc >> 1])
@@ -54,24 +53,6 @@ export function hazardsAlong({ reports }: Trip, course: Course): RouteHazard[] {
   return [...nearest]
     .map(([{ id, type, lat, lng }, { alongM }]) => ({ id, type, lat, lng, alongM }))
     .sort((a, b) => a.alongM - b.alongM || (a.id < b.id ? -1 : 1));
-}
-
-/** The one or two roads that carry most of the course, in the order driven. */
-export function mainRoads(graph: RoadGraph, { legs, startsM }: Course): string[] {
-  const metresOn = new Map<string, number>();
-  for (const leg of legs) {
-    const { ref, name } = labelOf(graph, leg.arc);
-    const road = ref ?? name;
-    if (road) metresOn.set(road, (metresOn.get(road) ?? 0) + lengthOf(leg));
-  }
-  const longest = [...metresOn]
-    .sort((a, b) => b[1] - a[1])
-    .slice(0, 2)
-    .filter(
-      ([, metres], rank) => rank === 0 || metres >= MIN_SECOND_VIA_SHARE * startsM[legs.length],
-    )
-    .map(([road]) => road);
-  return [...metresOn.keys()].filter((road) => longest.includes(road));
 }
 
 function approachOnLeg(

@@ -4,9 +4,10 @@ import { stepsAlong } from "../instructions/steps";
 import { lengthOf, type Leg } from "../leg";
 import type { Trip } from "../trip";
 import type { Route, SafetyLabel, ZoneCrossing } from "../types";
-import { hazardsAlong, mainRoads, stretchesAlong, zoneCrossings } from "./along";
+import { hazardsAlong, stretchesAlong, zoneCrossings } from "./along";
 import { traceCourse } from "./course";
 import { noticesFor, precinctsOn } from "./notices";
+import { mainRoadsOf } from "./via";
 
 /** `plain` is the quickest way with nothing avoided, against which each route is described. */
 export function describeRoutes(
@@ -21,7 +22,12 @@ export function describeRoutes(
     .filter(({ kind }) => kind !== "nearIncident")
     .map(({ report }) => report.id);
 
-  return candidates.map((candidate) => {
+  const mainRoads = mainRoadsOf(
+    trip.graph,
+    candidates.map(({ legs }) => legs),
+  );
+
+  return candidates.map((candidate, rank) => {
     const { legs, durationS, cost } = candidate;
     const course = traceCourse(trip.graph, candidate);
     const crossings = zoneCrossings(trip, course);
@@ -36,7 +42,7 @@ export function describeRoutes(
       cost,
       label: labelFor(isFallback, crossings.length + hazards.length),
       traffic: trafficBasis(trip, legs),
-      via: mainRoads(trip.graph, course),
+      via: mainRoads[rank],
       metresByLevel: metresByLevel(crossings),
       crossings,
       hazards,

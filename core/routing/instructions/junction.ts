@@ -10,39 +10,42 @@ import {
 import { turnAngleDeg } from "../../graph/turns";
 import type { Manoeuvre } from "../types";
 
+/** One way out of a junction. A right turn is positive. */
+interface Exit {
+  arc: number;
+  angleDeg: number;
+  sizeDeg: number;
+}
+
 const STRAIGHT_DEG = 20;
-const SLIGHT_DEG = 45;
+const SLIGHT_DEG = 50;
+const CORNER_DEG = 70;
 const SHARP_DEG = 135;
-const FORK_DEG = 50;
+// Another road makes a fork if it too is within this of straight on, or nearly as straight as ours.
+const FORK_DEG = 35;
+const NEARLY_AS_STRAIGHT_DEG = 15;
 
 /** What to tell a driver who goes from one arc to the next, or null where the way is obvious. */
 export function manoeuvreAt(graph: RoadGraph, from: number, to: number): Manoeuvre | null {
   if (to === (from ^ 1)) return "uTurn";
   if (armCount(graph, graph.arcHead[from]) === 2) return null;
 
-  const angleDeg = turnAngleDeg(graph, from, to);
-  const rivals = arcsAfter(graph, from).filter(
-    (arc) => arc !== to && arc !== (from ^ 1) && couldBeMistaken(graph, from, to, arc),
-  );
-  if (Math.abs(angleDeg) > FORK_DEG) {
-    const isBend =
-      isSameRoad(graph, from, to) &&
-      rivals.every((arc) => Math.abs(turnAngleDeg(graph, from, arc)) > SHARP_DEG);
-    return isBend ? null : turnOf(angleDeg);
+  const taken = exitOf(graph, from, to);
+  const rival = straightestRival(graph, from, taken);
+  if (taken.sizeDeg > SLIGHT_DEG) {
+    const isBend = isSameRoad(graph, from, to) && (!rival || rival.sizeDeg > SHARP_DEG);
+    return isBend ? null : turnOf(taken.angleDeg);
   }
+  if (!rival) return null;
+  const forkDeg = hasFlag(graph, from, "ramp")
+    ? CORNER_DEG
+    : Math.max(FORK_DEG, taken.sizeDeg + NEARLY_AS_STRAIGHT_DEG);
+  if (rival.sizeDeg <= forkDeg) return forkManoeuvre(graph, from, taken, rival);
 
-  const fork = rivals.find(
-    (arc) =>
-      Math.abs(turnAngleDeg(graph, from, arc)) <= Math.max(FORK_DEG - 15, Math.abs(angleDeg) + 15),
-  );
-  if (fork !== undefined) return forkManoeuvre(graph, from, to, fork);
-  const leavesRoad =
-    !isSameRoad(graph, from, to) &&
-    rivals.some(
-      (arc) =>
-        isNamedAlike(graph, from, arc) && graph.edgeClass[arc >> 1] < graph.edgeClass[to >> 1],
-    );
-  return leavesRoad ? turnOf(angleDeg) : null;
+  const mainRoadTurnsAway =
+    isNamedAlike(graph, from, rival.arc) &&
+    graph.edgeClass[rival.arc >> 1] < graph.edgeClass[to >> 1];
+  return mainRoadTurnsAway ? turnOf(taken.angleDeg) : null;
 }
 
 export function turnOf(angleDeg: number): Manoeuvre {
@@ -55,49 +58,57 @@ export function turnOf(angleDeg: number): Manoeuvre {
 }
 
 export function isNamedAlike(graph: RoadGraph, a: number, b: number): boolean {
-  const first = labelOf(graph, a);
-  const second = labelOf(graph, b);
-  return (
-    (first.name !== undefined && first.name === second.name) ||
-    (first.ref !== undefined && first.ref === second.ref)
-  );
+  const { name, ref } = labelOf(graph, a);
+  const other = labelOf(graph, b);
+  return (name !== undefined && name === other.name) || (ref !== undefined && ref === other.ref);
 }
 
-/** Driveways, car parks and private roads, which nobody takes for the way on. */
-export function isSideEntrance(graph: RoadGraph, arc: number): boolean {
-  return graph.edgeClass[arc >> 1] === ROAD_CLASS.service || graph.edgeEstate[arc >> 1] !== 0;
-}
-
-function forkManoeuvre(
-  graph: RoadGraph,
-  from: number,
-  to: number,
-  rival: number,
-): Manoeuvre | null {
-  const angleDeg = turnAngleDeg(graph, from, to);
-  const rivalDeg = turnAngleDeg(graph, from, rival);
-  const isLeft = angleDeg < rivalDeg;
-  const isRamp = hasFlag(graph, to, "ramp");
-  const isRivalRamp = hasFlag(graph, rival, "ramp");
-  if (isRamp && !isRivalRamp && !hasFlag(graph, from, "ramp"))
+function forkManoeuvre(graph: RoadGraph, from: number, taken: Exit, rival: Exit): Manoeuvre | null {
+  const isLeft = taken.angleDeg < rival.angleDeg;
+  const wasRamp = hasFlag(graph, from, "ramp");
+  const isRamp = hasFlag(graph, taken.arc, "ramp");
+  if (!wasRamp && isRamp !== hasFlag(graph, rival.arc, "ramp")) {
+    if (!isRamp) return null;
     return isLeft ? "rampLeft" : "rampRight";
-  if (isRivalRamp && !isRamp) return null;
+  }
 
-  const keepsName = isNamedAlike(graph, from, to) && !isNamedAlike(graph, from, rival);
-  const marginDeg = Math.abs(rivalDeg) - Math.abs(angleDeg);
-  const isObvious = !isFreeway(graph, from) && marginDeg > (keepsName ? 0 : STRAIGHT_DEG);
-  if (isObvious) return null;
+  const keepsName = isNamedAlike(graph, from, taken.arc) && !isNamedAlike(graph, from, rival.arc);
+  const isStraighter = rival.sizeDeg - taken.sizeDeg > (keepsName ? 0 : STRAIGHT_DEG);
+  if (isStraighter && !wasRamp && !isFreeway(graph, from)) return null;
   return isLeft ? "keepLeft" : "keepRight";
 }
 
-function couldBeMistaken(graph: RoadGraph, from: number, to: number, other: number): boolean {
-  if (isSideEntrance(graph, other)) return isSideEntrance(graph, to);
+function exitOf(graph: RoadGraph, from: number, arc: number): Exit {
+  const angleDeg = turnAngleDeg(graph, from, arc);
+  return { arc, angleDeg, sizeDeg: Math.abs(angleDeg) };
+}
+
+function straightestRival(graph: RoadGraph, from: number, taken: Exit): Exit | null {
+  let rival: Exit | null = null;
+  for (const arc of arcsAfter(graph, from)) {
+    if (arc === taken.arc || arc === (from ^ 1) || !couldBeMistaken(graph, from, taken, arc))
+      continue;
+    const exit = exitOf(graph, from, arc);
+    if (!rival || exit.sizeDeg < rival.sizeDeg) rival = exit;
+  }
+  return rival;
+}
+
+/** Nobody takes a driveway for the way on, nor a much smaller road unless theirs turns a corner. */
+function couldBeMistaken(graph: RoadGraph, from: number, taken: Exit, other: number): boolean {
+  if (isSideEntrance(graph, other)) return isSideEntrance(graph, taken.arc);
+  if (taken.sizeDeg > CORNER_DEG || hasFlag(graph, taken.arc, "ramp")) return true;
   const classesBelow =
-    graph.edgeClass[other >> 1] - Math.max(graph.edgeClass[from >> 1], graph.edgeClass[to >> 1]);
-  return hasFlag(graph, to, "ramp") || classesBelow <= (isNamedAlike(graph, from, to) ? 0 : 1);
+    graph.edgeClass[other >> 1] -
+    Math.max(graph.edgeClass[from >> 1], graph.edgeClass[taken.arc >> 1]);
+  return classesBelow <= (isNamedAlike(graph, from, taken.arc) ? 0 : 1);
+}
+
+function isSideEntrance(graph: RoadGraph, arc: number): boolean {
+  return graph.edgeClass[arc >> 1] === ROAD_CLASS.service || graph.edgeEstate[arc >> 1] !== 0;
 }
 
 function isSameRoad(graph: RoadGraph, from: number, to: number): boolean {
-  const isAlike = labelOf(graph, from).name === labelOf(graph, to).name;
-  return isAlike && graph.edgeClass[from >> 1] === graph.edgeClass[to >> 1];
+  const hasSameName = labelOf(graph, from).name === labelOf(graph, to).name;
+  return hasSameName && graph.edgeClass[from >> 1] === graph.edgeClass[to >> 1];
 }

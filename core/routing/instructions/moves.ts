@@ -3,12 +3,14 @@ import { bearingDeg, turnDeg } from "../../geo/measure";
 import { arcsAfter, hasFlag, isFreeway, type RoadGraph } from "../../graph/roadGraph";
 import type { Course } from "../describe/course";
 import type { Step } from "../types";
-import { isNamedAlike, isSideEntrance, manoeuvreAt, turnOf } from "./junction";
+import { isNamedAlike, manoeuvreAt, turnOf } from "./junction";
 
 /** One thing for the driver to do. It begins with leg `first`, and is done at the start of leg `onto`. */
 export interface Move extends Pick<Step, "manoeuvre" | "roundabout"> {
   first: number;
   onto: number;
+  /** A ramp joins a freeway, with no choice to make. */
+  merges?: boolean;
 }
 
 const SLIP_LANE_M = 150;
@@ -21,9 +23,10 @@ const HEADING_POINTS = 20;
 export function movesAlong(graph: RoadGraph, course: Course): Move[] {
   const moves: Move[] = [];
   for (let leg = 1; leg < course.legs.length; leg++) {
-    const move = roundaboutAt(graph, course, leg) ?? turnAt(graph, course, leg);
+    const move =
+      roundaboutAt(graph, course, leg) ?? turnAt(graph, course, leg) ?? mergeAt(graph, course, leg);
     if (!move) continue;
-    const joined = moves.length > 0 && asOneMove(graph, course, moves[moves.length - 1], move);
+    const joined = moves.length > 0 && asUTurn(graph, course, moves[moves.length - 1], move);
     if (joined) moves[moves.length - 1] = joined;
     else moves.push(move);
     leg = move.onto;
@@ -45,16 +48,12 @@ function roundaboutAt(graph: RoadGraph, course: Course, first: number): Move | n
   if (onto === entry || onto === legs.length) return null;
   const passed = legs
     .slice(entry, onto - 1)
-    .filter(({ arc }) => arcsAfter(graph, arc).some((exit) => isRoundaboutExit(graph, exit)));
+    .filter(({ arc }) => arcsAfter(graph, arc).some((exit) => !hasFlag(graph, exit, "roundabout")));
   const roundabout = {
     exit: passed.length + 1,
     turnDeg: Math.round(angleAcross(course, first, onto)),
   };
   return { manoeuvre: "roundabout", roundabout, first, onto };
-}
-
-function isRoundaboutExit(graph: RoadGraph, arc: number): boolean {
-  return !hasFlag(graph, arc, "roundabout");
 }
 
 function turnAt(graph: RoadGraph, course: Course, first: number): Move | null {
@@ -72,17 +71,23 @@ function turnAt(graph: RoadGraph, course: Course, first: number): Move | null {
   return turn === "straight" ? { manoeuvre, first, onto: first } : { manoeuvre: turn, first, onto };
 }
 
-function asOneMove(graph: RoadGraph, course: Course, before: Move, after: Move): Move | null {
+function mergeAt(graph: RoadGraph, { legs }: Course, leg: number): Move | null {
+  const { arc } = legs[leg];
+  const merges =
+    hasFlag(graph, legs[leg - 1].arc, "ramp") &&
+    isFreeway(graph, arc) &&
+    !hasFlag(graph, arc, "ramp");
+  return merges ? { manoeuvre: "straight", first: leg, onto: leg, merges } : null;
+}
+
+function asUTurn(graph: RoadGraph, course: Course, before: Move, after: Move): Move | null {
   const { legs, startsM } = course;
   if (before.roundabout || after.roundabout) return null;
   if (startsM[after.first] - startsM[before.onto] > ONE_JUNCTION_M) return null;
   const { first } = before;
   const { onto } = after;
   const turnsBack = Math.abs(angleAcross(course, first, onto)) >= U_TURN_DEG;
-  const isUTurn =
-    turnsBack &&
-    isNamedAlike(graph, legs[first - 1].arc, legs[onto].arc) &&
-    !isSideEntrance(graph, legs[onto].arc);
+  const isUTurn = turnsBack && isNamedAlike(graph, legs[first - 1].arc, legs[onto].arc);
   return isUTurn ? { manoeuvre: "uTurn", first, onto } : null;
 }
 

@@ -10,62 +10,68 @@ const CONNECTOR_M = 60;
 /** `startsBackwards` is for a moving driver whose route begins behind them. */
 export function stepsAlong(graph: RoadGraph, course: Course, startsBackwards: boolean): Step[] {
   const { legs, startsM, startsS } = course;
-  const road = roadName(graph, legs[0].arc);
+  let road = roadName(graph, legs[0].arc);
   const text = departureText(headingFrom(course, 0), road, startsBackwards);
-  return [
-    { manoeuvre: "depart", text, road, alongM: 0, alongS: 0 },
-    ...movesAlong(graph, course).map((move) => stepFor(graph, course, move)),
-    {
-      manoeuvre: "arrive",
-      text: "Arrive at your destination",
-      road: "",
-      alongM: startsM[legs.length],
-      alongS: startsS[legs.length],
-    },
-  ];
+  const steps: Step[] = [{ manoeuvre: "depart", text, road, alongM: 0, alongS: 0 }];
+
+  movesAlong(graph, course).forEach((move, i, moves) => {
+    const target = targetOf(graph, course, move, moves[i + 1]?.first ?? legs.length);
+    const isSameRoad = target.road === road;
+    if (move.merges && (isSameRoad || !target.road)) return;
+    road = target.road;
+    const step: Step = {
+      manoeuvre: move.manoeuvre,
+      text: instructionText(move, target, isSameRoad),
+      road: [road, target.towards].filter(Boolean).join(" towards "),
+      alongM: startsM[move.first],
+      alongS: startsS[move.first],
+    };
+    steps.push(move.roundabout ? { ...step, roundabout: move.roundabout } : step);
+  });
+
+  const end = { alongM: startsM[legs.length], alongS: startsS[legs.length] };
+  return [...steps, { manoeuvre: "arrive", text: "Arrive at your destination", road: "", ...end }];
 }
 
-function stepFor(graph: RoadGraph, course: Course, move: Move): Step {
-  const { manoeuvre, roundabout, first } = move;
-  const target = targetOf(graph, course, move);
-  const step: Step = {
-    manoeuvre,
-    text: instructionText(move, target),
-    road: [target.road, target.towards].filter(Boolean).join(" towards "),
-    alongM: course.startsM[first],
-    alongS: course.startsS[first],
-  };
-  if (roundabout) step.roundabout = roundabout;
-  return step;
-}
-
-function targetOf(graph: RoadGraph, course: Course, { first, onto }: Move): Target {
-  const from = course.legs[first - 1].arc;
-  const to = course.legs[onto].arc;
-  const isSignposted = hasFlag(graph, to, "ramp") || isFreeway(graph, to);
-  const { signRef, signPlaces = "" } = isSignposted ? labelOf(graph, to) : {};
-  const road =
-    signRef ?? (signPlaces && hasFlag(graph, to, "ramp") ? "" : roadAhead(graph, course, onto));
+function targetOf(
+  graph: RoadGraph,
+  course: Course,
+  { first, onto }: Move,
+  nextMove: number,
+): Target {
+  const taken = course.legs[onto].arc;
+  const isRamp = hasFlag(graph, taken, "ramp");
+  const { signRef, signPlaces = "" } =
+    isRamp || isFreeway(graph, taken) ? labelOf(graph, taken) : {};
+  const ahead = arcAhead(graph, course, onto, nextMove);
+  // A signpost's number is sometimes that of the road being left, so it needs the road ahead to agree.
+  const road = signRef && signRef === labelOf(graph, ahead).ref ? signRef : roadName(graph, ahead);
   return {
     road,
-    towards: signPlaces,
-    isSameRoad: road === roadName(graph, from) && !hasFlag(graph, from, "ramp"),
-    leavesFreeway: isFreeway(graph, from),
+    towards: signPlaces === road ? "" : signPlaces,
+    isRamp,
+    leavesFreeway: isFreeway(graph, course.legs[first - 1].arc),
   };
 }
 
-/** The name of the road at a leg, looking past ramps and short unnamed pieces. */
-function roadAhead(graph: RoadGraph, { legs, startsM }: Course, first: number): string {
-  for (let leg = first; leg < legs.length; leg++) {
-    if (hasFlag(graph, legs[leg].arc, "ramp")) continue;
-    const name = roadName(graph, legs[leg].arc);
-    if (name || startsM[leg + 1] - startsM[first] > CONNECTOR_M) return name;
+/** The arc that names a move: past any ramps, and past a short unnamed piece before the next move. */
+function arcAhead(
+  graph: RoadGraph,
+  { legs, startsM }: Course,
+  onto: number,
+  nextMove: number,
+): number {
+  let leg = onto;
+  for (; leg < legs.length - 1; leg++) {
+    const isShort = leg + 1 < nextMove && startsM[leg + 1] - startsM[onto] <= CONNECTOR_M;
+    const isConnector = isShort && !roadName(graph, legs[leg].arc);
+    if (!isConnector && !hasFlag(graph, legs[leg].arc, "ramp")) break;
   }
-  return "";
+  return legs[leg].arc;
 }
 
 /** Freeways go by their numbers, and streets by their names. */
-export function roadName(graph: RoadGraph, arc: number): string {
+function roadName(graph: RoadGraph, arc: number): string {
   const { name, ref } = labelOf(graph, arc);
   return (isFreeway(graph, arc) ? (ref ?? name) : (name ?? ref)) ?? "";
 }

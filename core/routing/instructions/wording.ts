@@ -1,11 +1,12 @@
-import type { Manoeuvre, Step } from "../types";
+import type { Manoeuvre } from "../types";
+import type { Move } from "./moves";
 
 /** Where a manoeuvre leads. Either name may be empty. */
 export interface Target {
   road: string;
   /** The places on the signpost. */
   towards: string;
-  isSameRoad: boolean;
+  isRamp: boolean;
   leavesFreeway: boolean;
 }
 
@@ -40,18 +41,18 @@ export function departureText(headingDeg: number, road: string, startsBackwards:
   return `${action} ${direction}${phrase("on", road)}`;
 }
 
-export function instructionText(
-  move: Pick<Step, "manoeuvre" | "roundabout">,
-  target: Target,
-): string {
-  const onto = phrase(target.isSameRoad ? "to stay on" : "onto", target.road);
-  return actionText(move, target) + onto + phrase("towards", target.towards);
+export function instructionText(move: Move, target: Target, isSameRoad: boolean): string {
+  const road = phrase(preposition(move, target, isSameRoad), target.road);
+  return actionText(move, target) + road + phrase("towards", target.towards);
 }
 
-function actionText(
-  { manoeuvre, roundabout }: Pick<Step, "manoeuvre" | "roundabout">,
-  { leavesFreeway }: Target,
-): string {
+function preposition({ manoeuvre }: Move, { isRamp }: Target, isSameRoad: boolean): string {
+  if (isRamp) return manoeuvre === "keepLeft" || manoeuvre === "keepRight" ? "for" : "onto";
+  return isSameRoad ? "to stay on" : "onto";
+}
+
+function actionText({ manoeuvre, roundabout, merges }: Move, { leavesFreeway }: Target): string {
+  if (merges) return "Merge";
   if (roundabout) {
     return `At the roundabout, take the ${ORDINALS[roundabout.exit - 1] ?? `${roundabout.exit}th`} exit`;
   }

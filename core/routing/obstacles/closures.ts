@@ -1,3 +1,4 @@
+import { boundsAround } from "../../geo/bounds";
 import { distanceM } from "../../geo/measure";
 import type { LngLat } from "../../geo/types";
 import { spotsNear, type RoadSpot } from "../../graph/nearby";
@@ -7,20 +8,26 @@ import type { Leg } from "../leg";
 import { REPORT_RADIUS_M, type ReportArea } from "./reportAreas";
 import type { ShapeLayer } from "./shapeLayer";
 
-/** For each closure whose buffer holds an end of the trip, the spots where it shuts the road. */
+/** For each closure beside an end of the trip, the spots where it shuts the road. */
 export type ClosuresAtEnds = Map<RoadReport, RoadSpot[]>;
 
 // A closure at a junction is about as near to each of its arms.
 const SAME_SPOT_M = 2;
+// Wider than the buffer, which can cover the mouth of the short street that an end lies in.
+const BESIDE_END_M = 55;
 
 export function findClosuresAtEnds(
   graph: RoadGraph,
   reports: ShapeLayer<ReportArea>,
   ends: LngLat[],
 ): ClosuresAtEnds {
-  const closures = ends
-    .flatMap((end) => reports.containing(end))
-    .filter(({ kind }) => kind === "closure");
+  const closures = ends.flatMap((end) =>
+    reports
+      .around(boundsAround(end, BESIDE_END_M))
+      .filter(
+        ({ kind, shape }) => kind === "closure" && distanceM(end, shape.coordinates) < BESIDE_END_M,
+      ),
+  );
   // An end at the very spot has no side of its own, and may use either.
   return new Map(
     closures.map(({ report }) => [
@@ -38,7 +45,7 @@ export function closedSpots(graph: RoadGraph, { lng, lat }: RoadReport): RoadSpo
   return spots.filter(({ awayM }) => awayM <= spots[0].awayM + SAME_SPOT_M);
 }
 
-/** Any leg in a closure's buffer passes it, unless the trip has to start or end in that buffer. */
+/** Any leg in a closure's buffer passes it, unless the trip starts or ends beside that closure. */
 export function passesClosure(
   { graph, closuresAtEnds }: { graph: RoadGraph; closuresAtEnds: ClosuresAtEnds },
   closure: RoadReport,

@@ -2,7 +2,7 @@ import Flatbush from "flatbush";
 import { boundsOf } from "../../geo/bounds";
 import { outlineOf, spansInside, type Outline } from "../../geo/clip";
 import { shapeBounds } from "../../geo/shapes";
-import type { LngLat, Shape } from "../../geo/types";
+import type { Bounds, LngLat, Shape } from "../../geo/types";
 import { CELL_M, createDistanceGrid, FAR_CELLS, markBounds } from "../../graph/cells";
 import { arcLine, type RoadGraph } from "../../graph/roadGraph";
 import { restOfRun } from "../../graph/runs";
@@ -97,8 +97,12 @@ export class ShapeLayer<Item extends { shape: Shape }> {
     return [...new Set(this.alongAll(legs).map(({ item }) => item))];
   }
 
+  around(bounds: Bounds): Item[] {
+    return this.near(bounds).map((i) => this.items[i]);
+  }
+
   containing(point: LngLat): Item[] {
-    return this.near([point])
+    return this.near(boundsOf([point]))
       .filter((i) => this.outline(i).contains(point))
       .map((i) => this.items[i]);
   }
@@ -127,7 +131,7 @@ export class ShapeLayer<Item extends { shape: Shape }> {
   private findOverlaps(edge: number): boolean {
     const line = arcLine(this.graph, 2 * edge);
     const overlaps: Overlap<Item>[] = [];
-    for (const i of this.near(line)) {
+    for (const i of this.near(boundsOf(line))) {
       for (const { fromM, toM } of spansInside(this.outline(i), line)) {
         // Rounded as the edge's length is, so that an overlap which reaches the end equals it.
         overlaps.push({ item: this.items[i], fromM, toM: Math.fround(toM) });
@@ -137,8 +141,8 @@ export class ShapeLayer<Item extends { shape: Shape }> {
     return overlaps.length > 0;
   }
 
-  private near(line: LngLat[]): number[] {
-    return this.index?.search(...boundsOf(line)) ?? [];
+  private near(bounds: Bounds): number[] {
+    return this.index?.search(...bounds) ?? [];
   }
 
   private outline(i: number): Outline {

@@ -13,21 +13,24 @@ export function isCutOff(
   const originEdges = origin.legs.map(({ arc }) => arc >> 1);
   if (destination.legs.some(({ arc }) => originEdges.includes(arc >> 1))) return false;
 
-  function isShutIn(from: number[], wanted: number[], direction: "out" | "in"): boolean {
-    const pocket = new Set(from);
-    for (const node of pocket) {
-      if (pocket.size > maxNodes || wanted.includes(node)) return false;
+  const onward = [...new Set(origin.legs.filter(isAllowed).map(({ arc }) => graph.arcHead[arc]))];
+  const back = [
+    ...new Set(destination.legs.filter(isAllowed).map(({ arc }) => graph.arcHead[arc ^ 1])),
+  ];
+  const sides = [onward, back].map((nodes, flip) => ({ nodes, flip, seen: new Set(nodes) }));
+  // The two sides spread by turns, so that the smaller pocket is found at twice its own cost.
+  for (let step = 0; step < maxNodes; step++) {
+    for (const { nodes, flip, seen } of sides) {
+      if (step === nodes.length) return true;
+      const node = nodes[step];
+      if (sides[flip ^ 1].seen.has(node)) return false;
       for (let i = graph.nodeFirstExit[node]; i < graph.nodeFirstExit[node + 1]; i++) {
-        const exit = graph.exits[i];
-        const next = graph.arcHead[exit];
-        if (!pocket.has(next) && isAllowed(wholeLeg(graph, direction === "out" ? exit : exit ^ 1)))
-          pocket.add(next);
+        const next = graph.arcHead[graph.exits[i]];
+        if (seen.has(next) || !isAllowed(wholeLeg(graph, graph.exits[i] ^ flip))) continue;
+        seen.add(next);
+        nodes.push(next);
       }
     }
-    return true;
   }
-
-  const firstNodes = origin.legs.filter(isAllowed).map(({ arc }) => graph.arcHead[arc]);
-  const lastNodes = destination.legs.filter(isAllowed).map(({ arc }) => graph.arcHead[arc ^ 1]);
-  return isShutIn(lastNodes, firstNodes, "in") || isShutIn(firstNodes, lastNodes, "out");
+  return false;
 }

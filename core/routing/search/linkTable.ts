@@ -8,7 +8,7 @@ const FIRST_CAPACITY = 1 << 15;
 
 /**
  * A link is the road from one place where a trip has a choice to the next. A plan makes thousands,
- * so they are rows in columns that every trip reuses: as objects they are three times slower.
+ * so they are rows in columns that every trip reuses, which spares the garbage collector.
  */
 class LinkColumns extends Tallies {
   firstArc: Uint32Array;
@@ -21,8 +21,8 @@ class LinkColumns extends Tallies {
   turnTo: Uint32Array;
   turnEffortS: Float32Array;
 
-  /** 1 once the link has been checked against the driver's zones and is in none. */
-  isZoneFree: Uint8Array;
+  /** One more than the price of the driver's zones on the link. */
+  zonesS: Float32Array;
   /** One more than the landmarks' bound on the cost that remains, for each of their tables. */
   boundsS: Uint16Array;
 
@@ -41,7 +41,7 @@ class LinkColumns extends Tallies {
     this.endOfTurns = new Uint32Array(capacity);
     this.turnTo = new Uint32Array(capacity);
     this.turnEffortS = new Float32Array(capacity);
-    this.isZoneFree = new Uint8Array(capacity);
+    this.zonesS = new Float32Array(capacity);
     this.boundsS = new Uint16Array(capacity * TABLE_LAMBDAS.length);
     this.search = new Uint16Array(capacity);
     this.price = new Float32Array(capacity);

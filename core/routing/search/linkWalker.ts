@@ -1,4 +1,4 @@
-import type { RoadGraph } from "../../graph/roadGraph";
+import { armCount, type RoadGraph } from "../../graph/roadGraph";
 import { restOfRun } from "../../graph/runs";
 import { tallyReports } from "../costs/reportTally";
 import { RoadMeter, turnEffortS } from "../costs/tallies";
@@ -99,6 +99,13 @@ export class LinkWalker {
     return estate === 0 || this.trip.estates.includes(estate);
   }
 
+  /** Only at a junction, or where the road ends. */
+  mayTurnBack(arc: number, reachNeeded: number): boolean {
+    const { graph } = this;
+    if (reachNeeded > this.scope.uTurnCells) return false;
+    return armCount(graph, graph.arcHead[arc]) > 2 || this.onlyWayOn(arc, 0) === DEAD_END;
+  }
+
   private addPiece(link: number, arc: number, tenths: number, lengthM: number): void {
     this.meter.add(this.links, link, arc, tenths, lengthM);
     this.links.lengthM[link] += lengthM;
@@ -112,11 +119,16 @@ export class LinkWalker {
   }
 
   private onlyArcAfter(arc: number): number {
-    const { arcHead, nodeFirstExit, exits } = this.graph;
-    const node = arcHead[arc];
+    const node = this.graph.arcHead[arc];
     const reachNeeded = this.reachNeededAt(node);
     if (reachNeeded <= this.scope.uTurnCells || this.bans.applyAfter(arc)) return CHOICE;
     if (reachNeeded === 0 && this.trip.destination.nodes.includes(node)) return CHOICE;
+    return this.onlyWayOn(arc, reachNeeded);
+  }
+
+  private onlyWayOn(arc: number, reachNeeded: number): number {
+    const { arcHead, nodeFirstExit, exits } = this.graph;
+    const node = arcHead[arc];
     let only = DEAD_END;
     for (let i = nodeFirstExit[node], end = nodeFirstExit[node + 1]; i < end; i++) {
       const exit = exits[i];

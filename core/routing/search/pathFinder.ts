@@ -1,7 +1,7 @@
 import { Refusal } from "../../refusal";
 import type { Rules } from "../costs/rules";
 import type { Leg } from "../leg";
-import type { Trip } from "../trip";
+import { openEstatesAtEnds, type Trip } from "../trip";
 import { cheapestPath } from "./aStar";
 import { isCutOff } from "./cutOff";
 import { Estimate, TableBound } from "./estimate";
@@ -17,8 +17,7 @@ export interface SearchTools {
   landmarks: Landmarks;
 }
 
-const SMALL_POCKET_NODES = 12;
-const LARGER_POCKET_NODES = [300, 3000, 30_000];
+const POCKET_NODES = { street: 12, suburb: 500, town: 20_000 };
 const U_TURN_CELLS = 8;
 
 /** Finds one trip's cheapest path under each set of rules that it is asked about. */
@@ -36,6 +35,7 @@ export class PathFinder {
       (_, table) => new TableBound(trip, tools.links, tools.landmarks.costs, table),
     );
     this.triesUTurns = trip.input.headingDeg !== undefined;
+    trip.focus.startTrip(trip);
     this.network = this.networkOver(trip.focus.cellsAway);
   }
 
@@ -44,29 +44,38 @@ export class PathFinder {
       throw new Refusal("timedOut", "Finding a route took too long. Please try again.");
     }
     // Safer and different paths are sought only under bans that are known to leave a way.
-    const mayBeCutOff = rules.caution !== "none" && rules.lambda === 0 && rules.usedArcs === null;
-    if (mayBeCutOff && this.isCutOff(rules, SMALL_POCKET_NODES)) return null;
-    const legs = this.search(rules);
-    if (legs || LARGER_POCKET_NODES.some((maxNodes) => this.isCutOff(rules, maxNodes))) return legs;
-    return this.searchEverywhere(rules);
+    const mayBeCutOff = rules.caution !== "none" && rules.lambda === 0 && rules.usedRoads === null;
+    if (mayBeCutOff && this.isCutOff(rules, POCKET_NODES.street)) return null;
+    const legs = this.search(rules) ?? this.searchWider(rules);
+    // What seemed the only way may not be, once the streets around its obstacles are open.
+    const isForced = legs && rules.caution === "lastResort" && rules.lambda === 0;
+    return isForced && this.focusOnObstacles(legs) ? this.find(rules) : legs;
   }
 
-  /** Opens the side streets around whatever blocks this path, for the searches to come. */
-  focusOnObstacles(legs: Leg[]): void {
+  /** Opens the side streets around whatever lies on this path, and says whether that is news. */
+  focusOnObstacles(legs: Leg[]): boolean {
     const { focus, zones, reports } = this.trip;
-    if (focus.addObstacles(zones.crossedBy(legs), reports.crossedBy(legs)))
-      this.network = this.networkOver(focus.cellsAway);
+    const isNews = focus.addObstacles(zones.crossedBy(legs), reports.crossedBy(legs));
+    if (isNews) this.network = this.networkOver(focus.cellsAway);
+    return isNews;
   }
 
-  /** Tries every street and U-turn, and keeps those that it needed in focus. */
-  private searchEverywhere(rules: Rules): Leg[] | null {
+  /** Tries U-turns and more streets, and at last every street. Those that it needed stay in focus. */
+  private searchWider(rules: Rules): Leg[] | null {
     const { focus, graph } = this.trip;
+    if (rules.caution === "none") openEstatesAtEnds(this.trip);
+    if (this.isCutOff(rules, POCKET_NODES.suburb)) return null;
     this.triesUTurns = true;
-    this.network = this.networkOver(new Int8Array(focus.cellsAway.length));
-    const legs = this.search(rules);
-    focus.addPath(graph, legs ?? []);
+    focus.addNeighbourhoods(this.trip);
     this.network = this.networkOver(focus.cellsAway);
-    return legs;
+    const nearby = this.search(rules);
+    if (nearby || this.isCutOff(rules, POCKET_NODES.town)) return nearby;
+
+    this.network = this.networkOver(new Int8Array(focus.cellsAway.length));
+    const anywhere = this.search(rules);
+    focus.addPath(graph, anywhere ?? []);
+    this.network = this.networkOver(focus.cellsAway);
+    return anywhere;
   }
 
   private search(rules: Rules): Leg[] | null {

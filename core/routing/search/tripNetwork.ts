@@ -1,10 +1,9 @@
-import { armCount } from "../../graph/roadGraph";
-import { priceOf, type Rules } from "../costs/rules";
+import { priceOf, type Rules, type ZoneRates } from "../costs/rules";
 import { turnEffortS } from "../costs/tallies";
 import { lengthOf, type Leg } from "../leg";
-import type { Overlap } from "../obstacles/shapeLayer";
+
 import type { Trip } from "../trip";
-import type { ZoneToAvoid } from "../types";
+
 import { NONE, type LinkTable } from "./linkTable";
 import { LinkWalker, type Scope } from "./linkWalker";
 import type { TurnBans } from "./turnBans";
@@ -14,26 +13,25 @@ export const ORIGIN = 1;
 
 // A moving driver is turned round on the spot only when the road ahead leads nowhere.
 const BACKWARD_START_S = 3600;
-const USED_ROAD_SURCHARGE = 0.4;
 
 /** The roads as one trip sees them. It grows as searches explore it, and they all share it. */
 export class TripNetwork {
   readonly links: LinkTable;
   private readonly trip: Trip;
-  private readonly scope: Scope;
+
   private readonly bans: TurnBans;
   private readonly walker: LinkWalker;
   /** The links that end at the destination are made first, so they are those up to this one. */
   private readonly lastArrival: number;
   private readonly arrivals: Map<number, number>;
-  private readonly zoneOverlaps = new Map<number, Overlap<ZoneToAvoid>[]>();
+  private pricedRates: ZoneRates | null = null;
   private readonly begunBans = new Map<number, number[][]>();
 
   /** Takes over the table from whichever network had it before. */
   constructor(trip: Trip, scope: Scope, bans: TurnBans, links: LinkTable) {
     this.links = links;
     this.trip = trip;
-    this.scope = scope;
+
     this.bans = bans;
     this.walker = new LinkWalker(trip, scope, bans, links);
 
@@ -64,7 +62,7 @@ export class TripNetwork {
     const arc = links.lastArc[link];
     const node = graph.arcHead[arc];
     const reachNeeded = walker.reachNeededAt(node);
-    const mayTurnBack = reachNeeded <= this.scope.uTurnCells && armCount(graph, node) !== 2;
+    const mayTurnBack = walker.mayTurnBack(arc, reachNeeded);
     const isRestricted = this.bans.applyAfter(arc);
     links.firstTurn[link] = links.turnCount;
     for (let i = graph.nodeFirstExit[node], end = graph.nodeFirstExit[node + 1]; i < end; i++) {
@@ -84,12 +82,11 @@ export class TripNetwork {
   priceOf(link: number, rules: Rules): number {
     const { links } = this;
     let price = priceOf(links, link, rules);
-    if (rules.usedArcs?.has(links.firstArc[link]))
-      price += USED_ROAD_SURCHARGE * links.effortS[link];
-    if (rules.zoneRates === null || links.isZoneFree[link] || price === Infinity) return price;
-    for (const overlap of this.zonesOn(link))
-      price += lengthOf(overlap) * (rules.zoneRates.get(overlap.item) ?? 0);
-    return price;
+    if (rules.usedRoads?.arcs.has(links.firstArc[link]))
+      price += rules.usedRoads.surcharge * links.effortS[link];
+    return rules.zoneRates === null || price === Infinity
+      ? price
+      : price + this.priceOfZones(link, rules.zoneRates);
   }
 
   allows(leg: Leg, rules: Rules): boolean {
@@ -119,15 +116,24 @@ export class TripNetwork {
     return link;
   }
 
-  private zonesOn(link: number): Overlap<ZoneToAvoid>[] {
+  private priceOfZones(link: number, rates: ZoneRates): number {
+    const { links } = this;
+    if (rates !== this.pricedRates) links.zonesS.fill(NONE, 0, links.linkCount);
+    this.pricedRates = rates;
+    return (links.zonesS[link] ||= 1 + this.measureZones(link, rates)) - 1;
+  }
+
+  private measureZones(link: number, rates: ZoneRates): number {
     const { zones } = this.trip;
     const { firstArc, lastArc, lengthM } = this.links;
-    const overlaps = zones.isInRange(firstArc[link] ^ 1, lastArc[link], lengthM[link])
-      ? (this.zoneOverlaps.get(link) ?? zones.alongAll(this.walker.addLegs(link, [])))
-      : [];
-    if (overlaps.length > 0) this.zoneOverlaps.set(link, overlaps);
-    else this.links.isZoneFree[link] = 1;
-    return overlaps;
+    if (!zones.isInRange(firstArc[link] ^ 1, lastArc[link], lengthM[link])) return 0;
+    let price = 0;
+    for (const leg of this.walker.addLegs(link, [])) {
+      for (const overlap of zones.along(leg))
+        price += lengthOf(overlap) * (rates.get(overlap.item) ?? 0);
+      if (price === Infinity) break;
+    }
+    return price;
   }
 }
 

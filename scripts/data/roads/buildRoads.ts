@@ -13,6 +13,7 @@ import { measureReach } from "./reach";
 import { findBannedTurns } from "./restrictions";
 import { findRuns } from "./runs";
 import { numberStretches } from "./stretches";
+import { closeTraps } from "./traps";
 
 /** The road graph's file. It routes by any risk levels, and fastest by those given here. */
 export function buildRoads(osm: OsmExtract, precincts: Precinct[], levels: RiskLevels): Uint8Array {
@@ -28,6 +29,7 @@ export function buildRoads(osm: OsmExtract, precincts: Precinct[], levels: RiskL
   // The rest is found by travelling the graph, and each step needs only what is there before it.
   const graph = { ...arrays, ...tables } as RoadGraph;
   graph.bannedTurns = findBannedTurns(graph, edges, osm.relations);
+  closeTraps(graph);
   graph.arcReach = measureReach(graph, landmarkLevels);
   graph.arcStretch = numberStretches(graph);
   return packArrays(GRAPH_FORMAT, {

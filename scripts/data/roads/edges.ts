@@ -1,4 +1,5 @@
 import { simplify } from "@turf/simplify";
+import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import { isMainClass } from "@/core/graph/format";
 import { roundPoint } from "@/core/graph/roadGraph";
@@ -21,6 +22,8 @@ export interface Edge {
 const GATE_S = 20;
 // About 60 cm, which halves the points and can't be seen on a map.
 const LINE_TOLERANCE_DEG = 6e-6;
+// Map matchers lose a line whose points lie kilometres apart.
+const KEEP_POINT_EVERY_M = 500;
 
 /** Cuts every drivable way at its junctions and walls. */
 export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge[] {
@@ -86,6 +89,15 @@ function delaysAlong(tags: (Tags | undefined)[], gateS: number): Edge["delayS"] 
 }
 
 function thinned(coordinates: LngLat[]): LngLat[] {
+  const kept = coordinates.findIndex(
+    (point) => distanceM(coordinates[0], point) > KEEP_POINT_EVERY_M,
+  );
+  if (kept > 0 && kept < coordinates.length - 1) {
+    return [
+      ...thinned(coordinates.slice(0, kept + 1)),
+      ...thinned(coordinates.slice(kept)).slice(1),
+    ];
+  }
   const line = { type: "LineString" as const, coordinates };
   return simplify(line, { tolerance: LINE_TOLERANCE_DEG, highQuality: true }).coordinates.map(
     roundPoint,

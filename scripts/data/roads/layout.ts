@@ -12,6 +12,7 @@ import {
   type GraphArrays,
   type RoadLabel,
 } from "@/core/graph/format";
+import { startsOf } from "../startsOf";
 import { numberEstates } from "./connectivity";
 import { Numbering } from "./numbering";
 import type { PrecinctEdge } from "./precinctCuts";
@@ -80,13 +81,6 @@ function layOutNodes(
     exits: Uint32Array.from(exits.flat()),
     arcHead,
   };
-}
-
-/** Where each list starts once they are joined, and then where the last one ends. */
-function startsOf(lists: unknown[][]): Uint32Array {
-  const starts = new Uint32Array(lists.length + 1);
-  lists.forEach((list, i) => (starts[i + 1] = starts[i] + list.length));
-  return starts;
 }
 
 function boxedLines(edges: PrecinctEdge[]): LngLat[][] {

@@ -1,6 +1,12 @@
 import { columnAndRow, FAR_CELLS } from "@/core/graph/cells";
 import type { GraphArrays } from "@/core/graph/format";
-import { arcsAfter, mainArcCount, stretchOf, type RoadGraph } from "@/core/graph/roadGraph";
+import {
+  arcsAfter,
+  armsAfter,
+  mainArcCount,
+  stretchOf,
+  type RoadGraph,
+} from "@/core/graph/roadGraph";
 import { isThroughRoad } from "@/core/graph/runs";
 import { turnTimeS } from "@/core/graph/turns";
 
@@ -29,9 +35,7 @@ export function findRuns(graph: RoadGraph): Runs {
 
 /** The through roads that meet the end of an arc, whichever way they run. */
 export function throughRoadsAfter(graph: RoadGraph, arc: number): number[] {
-  const node = graph.arcHead[arc];
-  const arms = [...graph.exits.subarray(graph.nodeFirstExit[node], graph.nodeFirstExit[node + 1])];
-  return arms.filter((arm) => arm !== (arc ^ 1) && isThroughRoad(graph, arm));
+  return armsAfter(graph, arc).filter((arm) => arm !== (arc ^ 1) && isThroughRoad(graph, arm));
 }
 
 function nextInRun(graph: RoadGraph, arc: number): number | undefined {
