@@ -59,7 +59,7 @@ describe("a guest at a gate", () => {
   test("sees the paywall for that feature after signing in", async () => {
     await meetGateAs("guest");
     await signInByCode();
-    expect(screen.getByText("Keep your eyes on the road")).toBeOnTheScreen();
+    expect(screen.getByText("Eyes on the road")).toBeOnTheScreen();
   });
 
   test("carries straight on if their account is premium", async () => {

@@ -28,7 +28,7 @@ export const PREMIUM_FEATURES: Record<PremiumFeature, Pitch> = {
     icon: "volume-high",
     name: "Voice guidance",
     summary: "Turns and hazards, spoken aloud",
-    headline: "Keep your eyes on the road",
+    headline: "Eyes on the road",
     detail: "Hear each turn and hazard before you reach it.",
   },
   alerts: {

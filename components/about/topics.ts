@@ -50,7 +50,7 @@ export const STORED_DATA: Topic = {
     },
     {
       heading: "Your position",
-      text: "While you share a drive, your latest position is kept for the link. With alerts on, your rough position and current route are kept for a few hours.",
+      text: "While you share a drive, your latest position is kept for the link. With alerts on, your rough position and current route are used for a few hours, and then deleted.",
     },
     {
       heading: "Speeds",

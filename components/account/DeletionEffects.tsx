@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 import { Banner } from "@/components/ui/Banner";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/providers/services";
 import { showError } from "@/store/toastStore";
@@ -10,9 +12,7 @@ export function DeletionEffects({ email }: { email: string }): ReactElement {
   return (
     <>
       <Text>
-        This deletes <Text variant="label">{email}</Text> for good, with its zones, favourites,
-        trips, reports, photos and votes. Sharing and alerts end at once. Reports that other drivers
-        confirmed stay on the map, with no link to you.
+        This deletes <Text variant="label">{email}</Text> for good.
       </Text>
       <Banner
         icon="card"
@@ -24,6 +24,19 @@ export function DeletionEffects({ email }: { email: string }): ReactElement {
           onPress: () => Linking.openURL(store.subscriptionsUrl).catch(showError),
         }}
       />
+      <Section>
+        <Row
+          icon="trash-outline"
+          label="Your data is erased"
+          detail="Zones, favourites, trips, reports, photos and votes"
+        />
+        <Row icon="stop-circle-outline" label="Sharing and alerts end at once" />
+        <Row
+          icon="eye-off-outline"
+          label="Confirmed reports stay"
+          detail="They no longer link to you"
+        />
+      </Section>
     </>
   );
 }

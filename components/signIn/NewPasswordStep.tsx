@@ -24,7 +24,7 @@ export function NewPasswordStep({ onSaved, onSkip }: Props): ReactElement {
   return (
     <LaterStep onBack={onSkip}>
       <FormHeading title="Set a password">
-        With one, you can sign in without waiting for an e-mail. A code will always work too.
+        With one, you can sign in without waiting for a code. Codes will keep working too.
       </FormHeading>
       <ErrorBanner error={saving.error} />
       <PasswordField
