@@ -3,11 +3,11 @@ import type { Bounds, LngLat } from "./types";
 
 export function boundsOf(points: LngLat[]): Bounds {
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lng, lat] of points) {
-    bounds[0] = Math.min(bounds[0], lng);
-    bounds[1] = Math.min(bounds[1], lat);
-    bounds[2] = Math.max(bounds[2], lng);
-    bounds[3] = Math.max(bounds[3], lat);
+  for (const point of points) {
+    bounds[0] = Math.min(bounds[0], point[0]);
+    bounds[1] = Math.min(bounds[1], point[1]);
+    bounds[2] = Math.max(bounds[2], point[0]);
+    bounds[3] = Math.max(bounds[3], point[1]);
   }
   return bounds;
 }

@@ -17,6 +17,7 @@ export function shapeContains(shape: Shape, point: LngLat): boolean {
 
 export function shapeBounds(shape: Shape): Bounds {
   if (shape.type === "Point") return boundsAround(shape.coordinates, shape.radiusM);
+  if (shape.type === "Polygon") return boundsOf(partsOf(shape)[0][0]);
   return boundsOf(partsOf(shape).flatMap(([outerRing]) => outerRing));
 }
 

@@ -12,8 +12,12 @@ import { useLatest } from "@/hooks/useLatest";
 
 /** The preview's map. It has no traffic layer, which only the phone platforms provide. */
 export function BrowserMap(props: MapProps): ReactElement {
-  const { camera, insets = NO_INSETS, areas, lines, pins = [], driver } = props;
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  return <StyledMap key={scheme} scheme={scheme} {...props} />;
+}
+
+function StyledMap({ scheme, ...props }: MapProps & { scheme: "light" | "dark" }): ReactElement {
+  const { camera, insets = NO_INSETS, areas, lines, pins = [], driver } = props;
   const container = useRef<HTMLDivElement>(null);
   const latestProps = useLatest(props);
   const [map, setMap] = useState<LibreMap | null>(null);
