@@ -5,6 +5,7 @@ import { messageFor } from "@/core/refusal";
 import type { AvoidZone } from "@/core/zones/types";
 import { useServices } from "@/providers/services";
 import type { ZoneChange, ZoneService } from "@/services/zones";
+import { currentAccount } from "@/store/accountStore";
 import { showError, showToast } from "@/store/toastStore";
 import { showZones, trackWrite } from "@/store/zoneStore";
 
@@ -33,8 +34,11 @@ export function useZoneActions(): ZoneActions {
 }
 
 function save(service: ZoneService, request: SaveZoneRequest): Promise<void> {
-  const show = (saved: AvoidZone): void =>
+  const show = (saved: AvoidZone): void => {
+    // The reply may come after its owner has signed out.
+    if (saved.userId !== currentAccount().user?.id) return;
     showZones((zones) => [...zones.filter(({ id }) => id !== saved.id), saved]);
+  };
   return trackWrite(service.save(request).then(show));
 }
 

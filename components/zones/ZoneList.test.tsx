@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Refusal } from "@/core/refusal";
+import { signInAs } from "@/tests/support/accounts";
 import { settle, showMap } from "@/tests/support/renderScreen";
 import { VIEWPORT, zone } from "@/tests/support/zones";
 import { drawnAreas, goOffline, planOf, press, renderZones } from "@/tests/support/zoneScreens";
@@ -76,6 +77,17 @@ test("undo waits for the delete to land, then restores the zone as it was", asyn
   await acknowledge();
   const restore = { enabled: false, createdAt: deleted.createdAt };
   expect(save.mock.lastCall[0]).toMatchObject({ id: deleted.id, restore });
+});
+
+test("a zone that is saved after its owner signs out is not kept on the phone", async () => {
+  const { save } = await renderZones({ zones: [zone()] });
+  const reply = holdNextCall(save);
+  await press(/School run/);
+  await press("Delete");
+  await press("Undo");
+  await act(() => signInAs("guest"));
+  await reply(zone());
+  expect(screen.queryByText("School run")).toBeNull();
 });
 
 test("offline, zones still show but can't be changed", async () => {

@@ -7,7 +7,7 @@ import { MAX_RADIUS_M, MIN_CORNERS, MIN_RADIUS_M, type ZoneShape } from "./schem
 export const RADIUS_STEP_M = 10;
 const HEXAGON_BEARINGS = [30, 90, 150, 210, 270, 330];
 
-export interface CircleDrawing {
+interface CircleDrawing {
   kind: "Circle";
   centre: LngLat | null;
   radiusM: number;
@@ -15,7 +15,7 @@ export interface CircleDrawing {
   edgeBearingDeg: number;
 }
 
-export interface PolygonDrawing {
+interface PolygonDrawing {
   kind: "Polygon";
   corners: LngLat[];
   /** Begun from nothing, so that taps trace its outline in order. */
