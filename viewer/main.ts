@@ -6,7 +6,7 @@ import { fetchView } from "./server";
 import { describeView } from "./wording";
 
 // The driver sends every 10 s, so the page is never 15 s behind.
-const POLL_EVERY_MS = 3 * SECOND_MS;
+const POLL_EVERY_MS = 2 * SECOND_MS;
 
 let latest: { view: LiveView; receivedAt: number; map: DriveMap } | undefined;
 

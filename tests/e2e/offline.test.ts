@@ -1,10 +1,13 @@
 import sharp from "sharp";
+import { distanceToLineM } from "@/core/geo/measure";
+import { METRO } from "@/core/metro/metro";
 import { functionsUrl } from "@/dev/addresses";
 import { whenPackIsBuilt } from "@/dev/builtPack";
 import { idTokenOf } from "@/dev/callOverHttp";
 import { createLogin } from "@/dev/seed/drivers";
 import { FLAVORS } from "@/scripts/pack/flavors";
 import { button, expect, test } from "./support/app";
+import { car, startDrive } from "./support/drive";
 import { drawn } from "./support/map";
 import { backToMap, openOfflineMaps, startDownload, whenDownloaded } from "./support/offline";
 import { capture } from "./support/screenshots";
@@ -38,21 +41,21 @@ test("Acceptance check 9: offline with pack", async ({ openApp }) => {
   });
 
   const line = await test.step("a place is found and a route is planned", () =>
-    planTrip(page, { to: "Canal Walk" }));
+    planTrip(page, { from: METRO.centre, to: "Canal Walk" }));
   await capture(page, "offline-route");
 
   await test.step("a missed turn gets a new route", async () => {
-    await button(page, "Start").tap();
-    await expect(button(page, "Share your drive")).toBeVisible();
+    await car(page, "moveTo", line[0]);
+    await startDrive(page);
     await capture(page, "offline-drive");
-    await page.evaluate(() => globalThis.ompad.location.missTurn());
-    const planned = new Set(line.map(String));
-    const newPoints = async () => {
-      await page.evaluate(() => globalThis.ompad.location.skip(10));
-      return (await drawn(page)).lines.at(-1).points.filter((at) => !planned.has(String(at)))
-        .length;
+    const driveOnAndMeasureDetourM = async () => {
+      await car(page, "skip", 10);
+      const points = (await drawn(page)).lines.flatMap((each) => each.points);
+      return Math.max(...points.map((at) => distanceToLineM(at, line)));
     };
-    await expect.poll(newPoints, { intervals: [250] }).toBeGreaterThan(1);
+    expect(await driveOnAndMeasureDetourM()).toBeLessThan(1);
+    await car(page, "missTurn");
+    await expect.poll(driveOnAndMeasureDetourM, { intervals: [250] }).toBeGreaterThan(30);
   });
 });
 

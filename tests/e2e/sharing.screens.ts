@@ -12,6 +12,7 @@ test("a share that runs into trouble", async ({ openApp }) => {
   const { page: viewer } = await openApp({ path: await startSharing(page, "Until I arrive") });
 
   await button(viewer, "Show the whole trip").tap();
+  await expect(viewer.locator(".leaflet-tile-loaded").first()).toBeAttached();
   await viewer.route("**/viewShare", (route) => route.abort());
   await expect(viewer.getByRole("alert")).toBeVisible();
   await viewer.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);

@@ -7,6 +7,7 @@ import { callOverHttp, idTokenOf } from "@/dev/callOverHttp";
 import { createLogin } from "@/dev/seed/drivers";
 import { signOut } from "./support/account";
 import { button, expect, test } from "./support/app";
+import { car } from "./support/drive";
 import { capture } from "./support/screenshots";
 import { openShareSheet, startSharing } from "./support/sharing";
 
@@ -36,9 +37,9 @@ test("Acceptance check 7: sharing", async ({ openApp }) => {
   await expect(viewer.getByText(/min to Canal Walk/)).toBeVisible();
 
   const marker = viewer.getByRole("img", { name: "Driver" }).locator("..");
-  await expect(marker).not.toHaveAttribute("style", await marker.getAttribute("style"), {
-    timeout: 15_000,
-  });
+  const whereItStood = await marker.getAttribute("style");
+  await car(page, "skip", 10);
+  await expect(marker).not.toHaveAttribute("style", whereItStood, { timeout: 15_000 });
   await capture(viewer, "viewer-live");
   await capture(page, "share-active");
 
@@ -51,11 +52,10 @@ test("a share shows the arrival, outlasts a restart and ends with signing out", 
   openApp,
 }) => {
   const { page } = await openApp({ as: "premium" });
-  await page.evaluate(() => globalThis.ompad.location.setSpeed(0));
   await openShareSheet(page, "Newlands Cricket Ground");
   const { page: viewer } = await openApp({ path: await startSharing(page, "Until I arrive") });
 
-  await page.evaluate(() => globalThis.ompad.location.skip(300));
+  await car(page, "skip", 300);
   await expect(viewer.getByText(/^Arrived at/)).toBeVisible();
   await capture(viewer, "viewer-arrived");
 

@@ -1,9 +1,10 @@
 import { button, expect } from "./app";
+import { startDrive } from "./drive";
 import { planTrip } from "./trip";
 
 export async function openShareSheet(page, to) {
   await planTrip(page, { to });
-  await button(page, "Start").tap();
+  await startDrive(page);
   await button(page, "Share your drive").tap();
 }
 
