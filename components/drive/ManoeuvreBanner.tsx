@@ -19,7 +19,7 @@ export function ManoeuvreBanner({ drive, guidance, rerouteProblem }: ActiveDrive
 
   if (guidance.phase.kind === "offRoute") {
     const advice = rerouteProblem
-      ? `Rejoin ${formatDistance(guidance.offM)} back`
+      ? `You left it ${formatDistance(guidance.offM)} back`
       : "Finding a new way…";
     const icon = <Icon name="git-branch" size={36} ink="onTone" />;
     return (
