@@ -74,7 +74,7 @@ export interface MapProps {
 export const NO_INSETS = { top: 0, bottom: 0 };
 
 /** Points left clear around bounds that a camera fits. */
-export const FIT_MARGIN = 32;
+export const FIT_MARGIN = 40;
 
 /** Pins count from 1. A parked driver lies under them, so that a report filed there can be tapped. */
 export function driverZIndex({ camera, pins = [] }: MapProps): number {

@@ -2,8 +2,7 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { destinationPin, originPin, otherLines, routeLines } from "@/components/map/routeDrawing";
 import { Text } from "@/components/ui/Text";
-import type { Route } from "@/core/routing/types";
-import { labelPoint } from "@/core/trip/labelPoint";
+import { labelPoints } from "@/core/trip/labelPoints";
 import { useColors } from "@/hooks/useColors";
 import type { PlannedRoutes } from "@/hooks/useRouteOptions";
 import { formatDuration } from "@/lib/format";
@@ -22,14 +21,14 @@ export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> 
   const hasTypedOrigin = useTripStore((trip) => trip.origin !== null);
   return useMemo(() => {
     if (!plan || !chosen) return { lines: [], pins: [] };
-    const linesOtherThan = (route: Route): Route["line"][] =>
-      plan.routes.filter((other) => other !== route).map((other) => other.line);
+    const others = plan.routes.filter((route) => route !== chosen);
+    const spots = labelPoints(plan.routes.map((route) => route.line));
 
     const timePins = plan.routes.map((route, index): MapPin => {
       const time = formatDuration(route.durationS);
       return {
         id: `route-${index}-${time}-${route === chosen}`,
-        at: labelPoint(route.line, linesOtherThan(route)),
+        at: spots[index],
         label: `Route ${index + 1}, ${time}`,
         face: <TimeBubble time={time} isChosen={route === chosen} />,
         onTap: () => choose?.(route),
@@ -38,11 +37,11 @@ export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> 
 
     return {
       lines: [
-        ...linesOtherThan(chosen).flatMap((line) => otherLines(line, colors)),
+        ...others.flatMap(({ line }) => otherLines(line, colors)),
         ...routeLines(chosen, colors),
       ],
       pins: [
-        ...(timePins.length > 1 ? timePins : []),
+        ...(others.length > 0 ? timePins.reverse() : []),
         ...(hasTypedOrigin ? [originPin(chosen.line[0])] : []),
         destinationPin(chosen.line[chosen.line.length - 1]),
       ],
