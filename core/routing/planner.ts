@@ -1,5 +1,4 @@
 import type { Area } from "../geo/types";
-import { openRoadGraph } from "../graph/roadGraph";
 import { COVERAGE_MESSAGE, isCovered } from "../metro/coverage";
 import { Refusal } from "../refusal";
 import type { RiskLevels } from "../risk/types";
@@ -10,14 +9,10 @@ import { shortlist } from "./choice/shortlist";
 import { sweepLambdas } from "./choice/sweep";
 import { searchFor } from "./choice/tripSearch";
 import { findFreewayOffer, topWithoutZones, zoneEffectOf } from "./choice/whatIf";
-import { levelsInOrder } from "./costs/risk";
 import { PLAIN_RULES } from "./costs/rules";
 import { describeRoutes } from "./describe/route";
-import { measureLandmarks } from "./search/landmarks";
-import { LinkTable } from "./search/linkTable";
-import { PathFinder, type SearchTools } from "./search/pathFinder";
-import { TurnBans } from "./search/turnBans";
-import { createTripMaker, type Trip } from "./trip";
+import { createEngine } from "./search/engine";
+import type { PathFinder } from "./search/pathFinder";
 import type { Plan, Planner } from "./types";
 
 export interface PlannerData {
@@ -28,39 +23,33 @@ export interface PlannerData {
 }
 
 export function createPlanner({ roads, coverage, levels }: PlannerData): Planner {
-  const graph = openRoadGraph(roads);
-  const precinctLevels = levelsInOrder(graph.precincts, levels);
-  const makeTrip = createTripMaker(graph, precinctLevels);
-  const fitLevels = precinctLevels.every((level, i) => level === graph.landmarkLevels[i]);
-  const tools: SearchTools = {
-    bans: new TurnBans(graph),
-    links: new LinkTable(graph.arcHead.length),
-    landmarks: { costs: graph.landmarkCosts, fitLevels },
-  };
+  const engine = createEngine(roads, levels);
   return {
     plan(input) {
       if (!isCovered(coverage, input.from) || !isCovered(coverage, input.to)) {
         throw new Refusal("outsideCoverage", COVERAGE_MESSAGE);
       }
-      const trip = makeTrip(input);
-      return planTrip(trip, new PathFinder(trip, tools));
+      return planTrip(engine.finderFor(input));
     },
-    tune() {
-      if (tools.landmarks.fitLevels) return;
-      tools.landmarks = { costs: measureLandmarks(graph, precinctLevels), fitLevels: true };
-    },
+    tune: engine.tune,
   };
 }
 
-function planTrip(trip: Trip, finder: PathFinder): Plan {
-  const search = searchFor(trip, finder);
+function planTrip(finder: PathFinder): Plan {
+  const { trip } = finder;
+  const search = searchFor(finder);
   const plain = search(PLAIN_RULES);
   finder.focusOnObstacles(plain?.legs ?? []);
   const unzoned = topWithoutZones(trip, search);
   const pass = findPass(trip, search, trip.zones.items);
-  if (!plain || !pass) throw noRouteRefusal(trip, plain);
+  if (!plain || !pass) throw noRouteRefusal(trip, search);
 
-  const chosen = withAlternative(search, pass.rules, shortlist(sweepLambdas(trip, search, pass)));
+  const chosen = withAlternative(
+    trip,
+    search,
+    pass.rules,
+    shortlist(sweepLambdas(trip, search, pass)),
+  );
   return {
     routes: describeRoutes(trip, chosen, plain, pass.isFallback),
     zoneEffect: unzoned && zoneEffectOf(trip, chosen[0], unzoned),

@@ -4,7 +4,7 @@ import { METRO } from "@/core/metro/metro";
 import type { ReportType } from "@/core/reports/types";
 import type { RiskLevel, RiskLevels } from "@/core/risk/types";
 import { createPlanner } from "@/core/routing/planner";
-import type { PlanInput } from "@/core/routing/types";
+import type { PlanInput, Route } from "@/core/routing/types";
 import type { OsmExtract, OsmRelation, Tags } from "@/scripts/data/osm";
 import { buildRoads } from "@/scripts/data/roads/buildRoads";
 
@@ -98,4 +98,28 @@ function extractOf({ ways, nodes = [], restrictions = [] }: Town): OsmExtract {
       tags: { type: "restriction", restriction: kind },
     })),
   };
+}
+
+/** The roads that a route's instructions name, in order. */
+export function roadsOn({ steps }: Route): string[] {
+  return steps.map(({ road }) => road).filter(Boolean);
+}
+
+/** Main Road runs 4 km east. North Loop leaves it 500 m from each end, and bows out this far. */
+export function mainRoadAndLoop(outM = 600): Town["ways"] {
+  return [way("Main Road", path("0,0 500,0 3500,0 4000,0")), loop("North Loop", outM)];
+}
+
+export function loop(name: string, northM: number, tags: Tags = {}) {
+  return way(name, path(`500,0 500,${northM} 3500,${northM} 3500,0`), tags);
+}
+
+/** The plan from the west end of Main Road to its east end. */
+export function planAcross(town: Town, extra: Partial<PlanInput> = {}) {
+  return plannerFor(town).plan(tripInput([0, 0], [4000, 0], extra));
+}
+
+/** Spots written as "east,north east,north …", which keeps a drawing on one line. */
+export function path(text: string): Spot[] {
+  return text.split(" ").map((spot) => spot.split(",").map(Number) as Spot);
 }

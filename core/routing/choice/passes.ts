@@ -51,9 +51,10 @@ export function findPass(trip: Trip, search: Search, zones: readonly ZoneToAvoid
   return forced && twoPasses(trip.zones.crossedBy(forced.legs));
 }
 
-/** Says why no pass found a way, given the way that ignores closures. */
-export function noRouteRefusal({ graph, reports }: Trip, plain: Candidate | null): Refusal {
-  const closures = reports.crossedBy(plain?.legs ?? []).filter(({ kind }) => kind === "closure");
+/** Says why no pass found a way. */
+export function noRouteRefusal({ graph, reports }: Trip, search: Search): Refusal {
+  const forced = search({ ...PLAIN_RULES, caution: "fewestClosures" });
+  const closures = reports.crossedBy(forced?.legs ?? []).filter(({ kind }) => kind === "closure");
   if (closures.length === 0)
     return new Refusal("noRoute", "There is no way by road between these places.");
   const names = closures.flatMap(({ report }) =>

@@ -30,7 +30,7 @@ export function shortlist(candidates: Candidate[]): Candidate[] {
   return chosen;
 }
 
-function areNearCopies(a: Candidate, b: Candidate): boolean {
+export function areNearCopies(a: Candidate, b: Candidate): boolean {
   if (a === b) return true;
   const arcs = arcsOf([a]);
   const sharedM = totalLengthM(b.legs.filter(({ arc }) => arcs.has(arc)));

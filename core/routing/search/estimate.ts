@@ -10,9 +10,11 @@ export class Estimate {
   private readonly lower: TableBound;
   private readonly upper: TableBound;
   private readonly upperShare: number;
+  private readonly arrivalS: number;
 
   /** A null λ uses only the table that ignores risk. */
-  constructor(tables: TableBound[], lambda: number | null) {
+  constructor(tables: TableBound[], lambda: number | null, arrivalS: number) {
+    this.arrivalS = arrivalS;
     const [lower, upper, upperShare] = tablesAround(lambda);
     this.lower = tables[lower];
     this.upper = tables[upper];
@@ -22,9 +24,8 @@ export class Estimate {
   /** A cost between two tables' λ is a blend of their costs, so the blend of their bounds holds. */
   from(link: number): number {
     const lower = this.lower.from(link);
-    return this.upperShare === 0
-      ? lower
-      : lower + this.upperShare * (this.upper.from(link) - lower);
+    const more = this.upperShare === 0 ? 0 : this.upperShare * (this.upper.from(link) - lower);
+    return lower + more + this.arrivalS;
   }
 }
 

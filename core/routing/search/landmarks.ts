@@ -14,7 +14,7 @@ export interface Landmarks {
 }
 
 const MAX_COST_S = 0xffff;
-const SAMPLE_NODES = 64;
+const MAX_SAMPLE_NODES = 96;
 
 /** The cost between each landmark and each node in whole seconds: by table, node, then landmark. */
 export function measureLandmarks(graph: RoadGraph, levels: number[]): Uint16Array {
@@ -40,9 +40,10 @@ function eitherWay(arcCosts: Float64Array): Float64Array {
 function chooseLandmarks(graph: RoadGraph, arcCosts: Float64Array): number[] {
   const mainEdges = mainArcCount(graph) / 2;
   const mainCosts = arcCosts.slice().fill(Infinity, 2 * mainEdges);
+  const count = Math.min(MAX_SAMPLE_NODES, 1 + Math.floor(Math.sqrt(mainEdges)));
   const nodes = Array.from(
-    { length: SAMPLE_NODES },
-    (_, i) => graph.arcHead[2 * Math.floor((i * mainEdges) / SAMPLE_NODES)],
+    { length: count },
+    (_, i) => graph.arcHead[2 * Math.floor((i * mainEdges) / count)],
   );
   const between = nodes.map((from) => {
     const { costs } = cheapestTree(graph, from, mainCosts);

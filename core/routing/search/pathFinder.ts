@@ -1,5 +1,5 @@
 import { Refusal } from "../../refusal";
-import type { Rules } from "../costs/rules";
+import { heedsRisk, type Rules } from "../costs/rules";
 import type { Leg } from "../leg";
 import { openEstatesAtEnds, type Trip } from "../trip";
 import { cheapestPath } from "./aStar";
@@ -22,7 +22,7 @@ const U_TURN_CELLS = 8;
 
 /** Finds one trip's cheapest path under each set of rules that it is asked about. */
 export class PathFinder {
-  private readonly trip: Trip;
+  readonly trip: Trip;
   private readonly tools: SearchTools;
   private readonly bounds: TableBound[];
   private triesUTurns: boolean;
@@ -44,7 +44,7 @@ export class PathFinder {
       throw new Refusal("timedOut", "Finding a route took too long. Please try again.");
     }
     // Safer and different paths are sought only under bans that are known to leave a way.
-    const mayBeCutOff = rules.caution !== "none" && rules.lambda === 0 && rules.usedRoads === null;
+    const mayBeCutOff = heedsRisk(rules) && rules.lambda === 0 && rules.usedRoads === null;
     if (mayBeCutOff && this.isCutOff(rules, POCKET_NODES.street)) return null;
     const legs = this.search(rules) ?? this.searchWider(rules);
     // What seemed the only way may not be, once the streets around its obstacles are open.
@@ -60,6 +60,10 @@ export class PathFinder {
     return isNews;
   }
 
+  tryEveryStreet(): void {
+    this.network = this.networkOver(new Int8Array(this.trip.focus.cellsAway.length));
+  }
+
   /** Tries U-turns and more streets, and at last every street. Those that it needed stay in focus. */
   private searchWider(rules: Rules): Leg[] | null {
     const { focus, graph } = this.trip;
@@ -71,7 +75,7 @@ export class PathFinder {
     const nearby = this.search(rules);
     if (nearby || this.isCutOff(rules, POCKET_NODES.town)) return nearby;
 
-    this.network = this.networkOver(new Int8Array(focus.cellsAway.length));
+    this.tryEveryStreet();
     const anywhere = this.search(rules);
     focus.addPath(graph, anywhere ?? []);
     this.network = this.networkOver(focus.cellsAway);
@@ -80,8 +84,12 @@ export class PathFinder {
 
   private search(rules: Rules): Leg[] | null {
     const riskTablesHold =
-      this.tools.landmarks.fitLevels && rules.caution !== "none" && !rules.stayOnFreeways;
-    const estimate = new Estimate(this.bounds, riskTablesHold ? rules.lambda : null);
+      this.tools.landmarks.fitLevels && heedsRisk(rules) && !rules.stayOnFreeways;
+    const estimate = new Estimate(
+      this.bounds,
+      riskTablesHold ? rules.lambda : null,
+      this.network.leastArrivalPrice(rules),
+    );
     return cheapestPath(this.network, rules, estimate);
   }
 

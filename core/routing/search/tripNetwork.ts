@@ -1,9 +1,7 @@
-import { priceOf, type Rules, type ZoneRates } from "../costs/rules";
+import { penaltyFactor, priceOf, type Rules, type ZoneRates } from "../costs/rules";
 import { turnEffortS } from "../costs/tallies";
 import { lengthOf, type Leg } from "../leg";
-
 import type { Trip } from "../trip";
-
 import { NONE, type LinkTable } from "./linkTable";
 import { LinkWalker, type Scope } from "./linkWalker";
 import type { TurnBans } from "./turnBans";
@@ -86,7 +84,12 @@ export class TripNetwork {
       price += rules.usedRoads.surcharge * links.effortS[link];
     return rules.zoneRates === null || price === Infinity
       ? price
-      : price + this.priceOfZones(link, rules.zoneRates);
+      : price + this.priceOfZones(link, rules.zoneRates) * penaltyFactor(rules);
+  }
+
+  /** What any way that has yet to reach the destination's edge will pay along it. */
+  leastArrivalPrice(rules: Rules): number {
+    return Math.min(...[...this.arrivals.values()].map((link) => this.priceOf(link, rules)));
   }
 
   allows(leg: Leg, rules: Rules): boolean {
