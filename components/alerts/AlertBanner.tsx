@@ -1,15 +1,18 @@
 import { usePathname } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ReportDetail } from "@/components/reports/ReportDetail";
 import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { IconTile } from "@/components/ui/IconTile";
-import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { useAccount } from "@/hooks/useAccount";
 import { useAlertMessage } from "@/hooks/useAlertMessage";
+import { useColors } from "@/hooks/useColors";
+import type { Message } from "@/lib/message";
 import { GUTTER } from "@/lib/theme";
 import { closeAlert, dismissAlert, useShownAlertStore } from "@/store/alertStore";
 
@@ -31,17 +34,7 @@ export function AlertBanner(): ReactElement | null {
           aria-live="assertive"
           style={[styles.banner, { top }]}
         >
-          <Card isFloating>
-            <Row
-              leading={<IconTile icon={message.icon} tone={message.tone} shape="tile" />}
-              label={message.title}
-              detail={message.detail}
-              trailing={
-                <IconButton label="Dismiss" icon="close" kind="filled" onPress={dismissAlert} />
-              }
-              onPress={message.action?.onPress}
-            />
-          </Card>
+          <AlertCard {...message} />
         </Animated.View>
       )}
       {opened && (
@@ -56,6 +49,31 @@ export function AlertBanner(): ReactElement | null {
   );
 }
 
+/** Filled with its tone, so that it stands out from the cards of any screen under it. */
+function AlertCard({ icon, tone, title, detail, action }: Message): ReactElement {
+  const backgroundColor = useColors()[tone];
+  return (
+    <Card isFloating style={[styles.line, styles.card, { backgroundColor }]}>
+      <Touchable onPress={action?.onPress} style={[styles.line, styles.message]}>
+        <Icon name={icon} size={26} ink="onTone" />
+        <View style={styles.words}>
+          <Text variant="label" ink="onTone">
+            {title}
+          </Text>
+          <Text variant="caption" ink="onTone">
+            {detail}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton label="Dismiss" icon="close" ink="onTone" onPress={dismissAlert} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: { position: "absolute", left: GUTTER, right: GUTTER },
+  line: { flexDirection: "row", alignItems: "center" },
+  card: { paddingRight: 4 },
+  message: { flex: 1, gap: 10, paddingLeft: 12, paddingVertical: 14 },
+  words: { flex: 1 },
 });

@@ -26,8 +26,8 @@ export function AlertsRow(): ReactElement {
       {isRefused && (
         <Hindrance
           title="Alerts are off"
-          detail="Allow notifications for Ompad, then turn alerts on."
-          action={{ label: "Settings", onPress: () => void Linking.openSettings() }}
+          detail="Allow notifications, then turn them on again."
+          action={{ label: "Allow", onPress: () => void Linking.openSettings() }}
         />
       )}
       {isOn && !hasLocation && (

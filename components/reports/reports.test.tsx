@@ -4,7 +4,9 @@ import { MetroMap } from "@/components/map/MetroMap";
 import { boundsAround } from "@/core/geo/bounds";
 import { Refusal } from "@/core/refusal";
 import { MINUTE_MS } from "@/core/time";
+import { useReportCacheSync } from "@/hooks/useReportCacheSync";
 import { clearUserStores } from "@/store/persisted";
+import { clearReportCache, useReportCacheStore } from "@/store/reportCacheStore";
 import { closeReportSheets, startDraft } from "@/store/reportSheetStore";
 import { signInAs } from "@/tests/support/accounts";
 import { renderScreen, settle, showMap } from "@/tests/support/renderScreen";
@@ -17,6 +19,7 @@ const REGION = { longitude: SPOT[0], latitude: SPOT[1], longitudeDelta: 0.01, la
 
 beforeEach(async () => {
   closeReportSheets();
+  clearReportCache();
   await clearUserStores();
 });
 
@@ -104,4 +107,14 @@ test("refused permission leaves alerts off and says so", async () => {
   await settle(1);
   expect(screen.getByRole("switch")).not.toBeChecked();
   expect(screen.getByText("Alerts are off")).toBeVisible();
+});
+
+test("the offline copy of the reports listens again after its listener fails", async () => {
+  const watchIn = jest.fn(quietReports.watchIn);
+  const Syncing = () => useReportCacheSync(true);
+  await renderScreen(Syncing, { services: { reports: { watchIn } } });
+  act(() => watchIn.mock.calls[0][1].onError(new Refusal("unavailable", "Can't reach Ompad.")));
+  await settle(MINUTE_MS);
+  watchIn.mock.calls[1][1].onReports([aReport()]);
+  expect(useReportCacheStore.getState().reports).toHaveLength(1);
 });

@@ -112,6 +112,7 @@ test("an author files a report with a photo at a map pick, then edits and delete
   await button(page, "Use this place").tap();
   await button(page, "Send report").tap();
 
+  await standAt(page, DURBANVILLE);
   await tapPin(page, picked, "Other hazard");
   const [{ lng, lat, photoUrl }] = await reportsNear(picked);
   const photo = Buffer.from(await (await fetch(`${functionsUrl()}/${photoUrl}`)).arrayBuffer());
