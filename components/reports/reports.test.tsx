@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Switch } from "react-native";
 import { AlertsRow } from "@/components/alerts/AlertsRow";
 import { MetroMap } from "@/components/map/MetroMap";
 import { boundsAround } from "@/core/geo/bounds";
@@ -103,9 +104,9 @@ test("a driver can flag another's report", async () => {
 test("refused permission leaves alerts off and says so", async () => {
   await signInAs("premium");
   await renderScreen(AlertsRow, { services: { push: { register: async () => null } } });
-  fireEvent(screen.getByRole("switch"), "valueChange", true);
+  fireEvent(screen.getByLabelText("Incident alerts"), "valueChange", true);
   await settle(1);
-  expect(screen.getByRole("switch")).not.toBeChecked();
+  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
   expect(screen.getByText("Alerts are off")).toBeVisible();
 });
 
