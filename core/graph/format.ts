@@ -7,7 +7,7 @@ import type { PackedArrays } from "../packedArrays";
  */
 export const GRAPH_FORMAT = {
   name: "road graph",
-  version: 2,
+  version: 3,
   arrays: {
     /** Longitude and latitude by turns, in millionths of a degree. */
     nodePoints: Int32Array,
@@ -65,6 +65,8 @@ export interface GraphTables {
   precincts: string[];
   /** Sequences of arcs that turn restrictions forbid. */
   bannedTurns: number[][];
+  /** The landmarks of each table in `landmarkCosts`. */
+  landmarkNodes: number[][];
   /** The level of each precinct when `landmarkCosts` was worked out. */
   landmarkLevels: number[];
 }

@@ -2,6 +2,7 @@ import { isFreeway } from "../../graph/roadGraph";
 import { turnTimeS } from "../../graph/turns";
 import { EXPOSURE_PER_KM, POTHOLE_S } from "../costs/risk";
 import type { Rules } from "../costs/rules";
+import { ROAD_DISLIKE, TURN_DISLIKE } from "../costs/tallies";
 import { lengthOf, shareOfArc, type Leg } from "../leg";
 import { levelOf, type Trip } from "../trip";
 
@@ -11,6 +12,8 @@ export interface Candidate {
   /** The time at which each leg starts, and then the time of arrival. */
   timesS: number[];
   durationS: number;
+  /** Its time as a search counts it. */
+  effortS: number;
   exposure: number;
   cost: number;
 }
@@ -21,17 +24,22 @@ export type Search = (rules: Rules) => Candidate | null;
 export function assess(trip: Trip, legs: Leg[]): Candidate {
   const { graph, times, input } = trip;
   const timesS = [0];
+  let effortS = 0;
   let exposure = 0;
   legs.forEach((leg, i) => {
     const turnS = i === 0 ? 0 : turnTimeS(graph, legs[i - 1].arc, leg.arc);
-    timesS.push(timesS[i] + turnS + times.arcS(leg.arc) * shareOfArc(graph, leg));
+    const driveS = times.arcS(leg.arc) * shareOfArc(graph, leg);
+    timesS.push(timesS[i] + turnS + driveS);
+    effortS +=
+      turnS * TURN_DISLIKE +
+      (driveS * ROAD_DISLIKE[graph.edgeClass[leg.arc >> 1]]) / times.leastSlowdown;
     if (input.stayOnFreeways && isFreeway(graph, leg.arc)) return;
     exposure += (EXPOSURE_PER_KM[levelOf(trip, leg.arc)] * lengthOf(leg)) / 1000;
   });
   const durationS = timesS[legs.length];
   const potholes = trip.reports.crossedBy(legs).filter(({ kind }) => kind === "pothole");
   const cost = durationS * (1 + exposure) + POTHOLE_S * potholes.length;
-  return { legs, timesS, durationS, exposure, cost };
+  return { legs, timesS, durationS, effortS, exposure, cost };
 }
 
 export function cheapestOf(candidates: Candidate[]): Candidate {

@@ -3,11 +3,11 @@ import type { Candidate, Search } from "./candidate";
 import type { Pass } from "./passes";
 import { detourLimitS } from "./shortlist";
 
-const MAX_LAMBDA = 1500;
+const HIGH_LAMBDA = 1500;
+// A λ within this factor of one already tried seldom finds anything new.
+const LAMBDA_STEP = 1.5;
 const MAX_REFINEMENTS = 3;
 const MIN_EXPOSURE_GAIN = 0.05;
-// A search counts small roads and turns for more than they take, so its λ has to be a little higher.
-const EFFORT_PER_S = 1.15;
 
 /** The quickest way, and those within the detour limit that trade time for safety. */
 export function sweepLambdas(trip: Trip, search: Search, { rules, quickest }: Pass): Candidate[] {
@@ -21,14 +21,18 @@ export function sweepLambdas(trip: Trip, search: Search, { rules, quickest }: Pa
     return candidate;
   }
 
-  const safest = searchAt(MAX_LAMBDA);
+  const safest = searchAt(HIGH_LAMBDA);
   if (safest.durationS > limitS) {
     closeInOnLimit(searchAt, quickest, safest, limitS);
-  } else if (quickest.exposure - safest.exposure > MIN_EXPOSURE_GAIN) {
-    // Near a route, the cost formula itself trades time for exposure at this rate.
-    const lambda = (EFFORT_PER_S * safest.durationS) / (1 + safest.exposure);
-    if (lambda < MAX_LAMBDA) searchAt(lambda);
+    return found;
   }
+
+  // Near a route, the cost formula itself trades time for exposure at this rate.
+  const lambda = safest.effortS / (1 + safest.exposure);
+  const mayBeTooCareful =
+    lambda < HIGH_LAMBDA / LAMBDA_STEP && quickest.exposure - safest.exposure > MIN_EXPOSURE_GAIN;
+  const mayBeTooBold = lambda > HIGH_LAMBDA * LAMBDA_STEP && safest.exposure > MIN_EXPOSURE_GAIN;
+  if (mayBeTooCareful || mayBeTooBold) searchAt(lambda);
   return found;
 }
 
@@ -44,7 +48,7 @@ function closeInOnLimit(
   for (let i = 0; i < MAX_REFINEMENTS; i++) {
     const gain = within.exposure - beyond.exposure;
     if (gain < MIN_EXPOSURE_GAIN) return;
-    const between = searchAt((EFFORT_PER_S * (beyond.durationS - within.durationS)) / gain);
+    const between = searchAt((beyond.effortS - within.effortS) / gain);
     if (between.cost === within.cost || between.cost === beyond.cost) return;
     if (between.durationS > limitS) beyond = between;
     else within = between;

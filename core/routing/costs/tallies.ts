@@ -31,8 +31,14 @@ export class Tallies {
 
 const { freeway: FREEWAY, unclassified, residential, service } = ROAD_CLASS;
 
-const DISLIKE = { [unclassified]: 1.1, [residential]: 1.3, [service]: 2 };
-const TURN_DISLIKE = 1.5;
+const SMALL_ROADS = { [unclassified]: 1.1, [residential]: 1.3, [service]: 2 };
+
+/** What a second counts for in a search: on each class of road, and in a turn. */
+export const ROAD_DISLIKE = Float64Array.from(
+  Object.values(ROAD_CLASS),
+  (id) => SMALL_ROADS[id] ?? 1,
+);
+export const TURN_DISLIKE = 1.5;
 
 export function turnEffortS(graph: RoadGraph, from: number, to: number): number {
   return TURN_DISLIKE * turnTimeS(graph, from, to);
@@ -50,9 +56,7 @@ export class RoadMeter {
     this.levels = levels;
     this.times = times;
     // Taking out the slowdown that all roads share keeps efforts near those that landmarks know.
-    this.effortByClass = new Float64Array(
-      Object.values(ROAD_CLASS).map((roadClass) => (DISLIKE[roadClass] ?? 1) / times.leastSlowdown),
-    );
+    this.effortByClass = ROAD_DISLIKE.map((dislike) => dislike / times.leastSlowdown);
   }
 
   /** Adds a piece of the arc, or of the run that follows it, by its free-flow time and length. */

@@ -5,6 +5,7 @@ import type { Precinct, RiskLevels } from "@/core/risk/types";
 import { levelsInOrder } from "@/core/routing/costs/risk";
 import { measureLandmarks } from "@/core/routing/search/landmarks";
 import type { OsmExtract } from "../osm";
+import { chooseLandmarks } from "./chooseLandmarks";
 import { keepConnected } from "./connectivity";
 import { cutIntoEdges } from "./edges";
 import { inStorageOrder, layOut } from "./layout";
@@ -24,18 +25,23 @@ export function buildRoads(osm: OsmExtract, precincts: Precinct[], levels: RiskL
 
   const names = ["", ...precincts.map(({ name }) => name)];
   const landmarkLevels = levelsInOrder(names, levels);
-  const tables: GraphTables = { labels, precincts: names, landmarkLevels, bannedTurns: [] };
 
   // The rest is found by travelling the graph, and each step needs only what is there before it.
-  const graph = { ...arrays, ...tables } as RoadGraph;
+  const graph = { ...arrays } as RoadGraph;
   graph.bannedTurns = findBannedTurns(graph, edges, osm.relations);
   closeTraps(graph);
   graph.arcReach = measureReach(graph, landmarkLevels);
   graph.arcStretch = numberStretches(graph);
-  return packArrays(GRAPH_FORMAT, {
-    ...graph,
-    ...findRuns(graph),
-    landmarkCosts: measureLandmarks(graph, landmarkLevels),
-    tables: packJson({ ...tables, bannedTurns: graph.bannedTurns }),
-  });
+  graph.landmarkNodes = chooseLandmarks(graph, landmarkLevels);
+  graph.landmarkCosts = measureLandmarks(graph, landmarkLevels);
+
+  const { bannedTurns, landmarkNodes } = graph;
+  const tables: GraphTables = {
+    labels,
+    precincts: names,
+    bannedTurns,
+    landmarkNodes,
+    landmarkLevels,
+  };
+  return packArrays(GRAPH_FORMAT, { ...graph, ...findRuns(graph), tables: packJson(tables) });
 }

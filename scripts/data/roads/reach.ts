@@ -4,10 +4,10 @@ import { ROAD_CLASS } from "@/core/graph/format";
 import { isDrivable, type RoadGraph } from "@/core/graph/roadGraph";
 import { standingCosts } from "@/core/routing/costs/standingCosts";
 import { END_RADIUS_CELLS } from "@/core/routing/search/focus";
+import { TABLE_LAMBDAS } from "@/core/routing/search/landmarks";
 
 const SAMPLES = 32;
-// Null ignores risk altogether.
-const LAMBDAS = [null, 0, 300, 1500];
+
 // Added to what the samples show. Larger roads are through roads whatever they show.
 const MARGIN_CELLS = {
   [ROAD_CLASS.tertiary]: 5,
@@ -20,19 +20,19 @@ const ESTATE_FACTOR = 5;
 
 /**
  * Finds how far from a trip's ends each street still carries cheapest routes, by growing trees of
- * such routes to and from roots all over the metro. Main roads are worth trying anywhere.
+ * such routes to and from roots all over the metro.
  */
 export function measureReach(graph: RoadGraph, levels: number[]): Int8Array {
   const cells = [0, 1].map((axis) =>
     Int16Array.from(graph.nodeCell, (cell) => columnAndRow(cell)[axis]),
   );
   const reach = new Int16Array(graph.arcHead.length);
-  LAMBDAS.forEach((lambda, turn) => {
+  TABLE_LAMBDAS.forEach((lambda, turn) => {
     const outward = standingCosts(graph, levels, lambda).map(
       (cost, arc) => cost * (graph.edgeEstate[arc >> 1] ? ESTATE_FACTOR : 1),
     );
     const inward = outward.map((_, arc) => outward[arc ^ 1]);
-    for (let sample = turn; sample < SAMPLES; sample += LAMBDAS.length) {
+    for (let sample = turn; sample < SAMPLES; sample += TABLE_LAMBDAS.length) {
       const root = Math.floor(((sample + 0.5) * graph.nodeCell.length) / SAMPLES);
       raiseReach(graph, cheapestTree(graph, root, outward), cells, reach, 0);
       raiseReach(graph, cheapestTree(graph, root, inward), cells, reach, 1);
