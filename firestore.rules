@@ -13,7 +13,8 @@ service cloud.firestore {
     }
 
     function isModerator() {
-      return hasAccount() && request.auth.token.get('role', '') == 'moderator';
+      return hasAccount() && request.auth.token.get('role', '') == 'moderator'
+        && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.role == 'moderator';
     }
 
     function isPremiumOwner(data) {

@@ -1,2 +1,2 @@
-/** The app's name in both stores. It has to match app.config.ts. */
+/** The app's name in both stores. */
 export const APP_ID = "za.co.ompad.app";

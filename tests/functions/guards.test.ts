@@ -77,6 +77,14 @@ test.each(needing("moderator"))("$name refuses a driver", async ({ endpoint }) =
   );
 });
 
+test.each(needing("moderator"))(
+  "$name refuses a token whose role was revoked",
+  async ({ endpoint }) => {
+    const demoted = { ...(await driver()), token: { role: "moderator" } };
+    await expect(call(endpoint, {}, demoted)).rejects.toMatchObject(refusedAs("forbidden"));
+  },
+);
+
 describe.each(guarded)("$name", ({ kind, endpoint }) => {
   const fields = Object.entries(endpoint.request.shape);
   const filledWith = (value) =>

@@ -16,6 +16,8 @@ const DAYS_OF_PREMIUM_LEFT = {
   moderator: 1,
 };
 
+const roleOf = (userId) => (userId === "moderator" ? "moderator" : "driver");
+
 let environment;
 const databases = new Map();
 
@@ -56,8 +58,8 @@ export function entitlement(userId, overrides = {}) {
   };
 }
 
-export async function addAccount(userId, daysOfPremiumLeft?) {
-  await store(`users/${userId}`, user());
+async function addAccount(userId, daysOfPremiumLeft?) {
+  await store(`users/${userId}`, user({ role: roleOf(userId) }));
   if (daysOfPremiumLeft === undefined) return;
   const expiresAt = new Date(Date.now() + daysOfPremiumLeft * DAY_MS);
   await store(`entitlements/${userId}`, entitlement(userId, { expiresAt }));
@@ -72,11 +74,10 @@ export function store(path, fields) {
 
 export function databaseOf(caller) {
   if (!databases.has(caller)) {
-    const role = caller === "moderator" ? "moderator" : "driver";
     const context =
       caller === "guest"
         ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(caller, { role });
+        : environment.authenticatedContext(caller, { role: roleOf(caller) });
     databases.set(caller, context.firestore());
   }
   return databases.get(caller);
