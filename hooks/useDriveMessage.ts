@@ -1,5 +1,5 @@
 import type { Message } from "@/lib/message";
-import type { ActiveDrive } from "@/store/driveStore";
+import { changeDrive, type ActiveDrive } from "@/store/driveStore";
 import { useAlertMessage } from "./useAlertMessage";
 import { useConnectionMessage } from "./useConnectionMessage";
 
@@ -11,16 +11,29 @@ const SIGNAL_LOST: Message = {
 };
 
 /** The most urgent thing to say under the manoeuvre. */
-export function useDriveMessage({ guidance, rerouteProblem }: ActiveDrive): Message | null {
+export function useDriveMessage({
+  guidance,
+  rerouteProblem,
+  warning,
+}: ActiveDrive): Message | null {
   const alert = useAlertMessage();
   const connection = useConnectionMessage();
   if (alert) return alert;
   if (!guidance.hasSignal) return SIGNAL_LOST;
-  if (!rerouteProblem) return connection;
+  if (!rerouteProblem) return warning ? routeWarning(warning) : connection;
   return {
     icon: "refresh",
     tone: "danger",
     title: "Still trying for a new route",
     detail: connection?.tone === "warning" ? connection.title : rerouteProblem,
+  };
+}
+
+function routeWarning(title: string): Message {
+  return {
+    icon: "alert-circle",
+    tone: "danger",
+    title,
+    onDismiss: () => changeDrive({ warning: null }),
   };
 }

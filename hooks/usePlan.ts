@@ -16,6 +16,8 @@ export function usePlan(request: RouteRequest | null): UseQueryResult<Plan> {
     queryKey: ["plan", request, zonesRevision] as const,
     queryFn: request ? () => planRoute(request) : skipToken,
     staleTime: Infinity,
+    // A plan made from the pack may rest on zones and reports that are days old.
+    refetchOnReconnect: "always",
     // Comparing thousands of points costs more than drawing them again.
     structuralSharing: false,
     placeholderData: (earlierPlan, earlierQuery) =>

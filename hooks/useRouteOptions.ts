@@ -3,7 +3,10 @@ import type { RouteRequest } from "@/core/api/routing";
 import type { Plan, Route } from "@/core/routing/types";
 import { usePositionStore } from "@/store/positionStore";
 import { restartTrip, useTripStore } from "@/store/tripStore";
+import { useZoneSyncStore } from "@/store/zoneStore";
+import { useIsOnline } from "./useIsOnline";
 import { usePlan } from "./usePlan";
+import { useReplanOnNews } from "./useReplanOnNews";
 import { useRouteRequest } from "./useRouteRequest";
 
 export interface PlannedRoutes {
@@ -26,7 +29,11 @@ export function useRouteOptions(): RouteOptions {
   const hasFix = usePositionStore((position) => position.fix !== null);
   const request = useRouteRequest();
   const { data: plan, error, isFetching, refetch } = usePlan(request);
+  const isSavingZones = useZoneSyncStore((sync) => sync.writesInFlight > 0);
+  const isOnline = useIsOnline();
   const [tapped, choose] = useState<Route>();
+  const chosen = plan?.routes.find((route) => route === tapped) ?? plan?.routes[0];
+  useReplanOnNews(chosen, refetch);
 
   const needsOrigin = isOpen && request === null;
   useEffect(() => {
@@ -35,7 +42,13 @@ export function useRouteOptions(): RouteOptions {
 
   if (!request) return { status: isOpen ? "needsOrigin" : "closed" };
   if (error && !isFetching) return { status: "failed", error, retry: () => void refetch() };
-  if (!plan) return { status: "planning" };
-  const chosen = plan.routes.find((route) => route === tapped) ?? plan.routes[0];
-  return { status: "planned", request, plan, chosen, choose, isReplanning: isFetching };
+  if (!plan || !chosen) return { status: "planning" };
+  return {
+    status: "planned",
+    request,
+    plan,
+    chosen,
+    choose,
+    isReplanning: isFetching || (isSavingZones && isOnline),
+  };
 }

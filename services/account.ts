@@ -5,7 +5,7 @@ import { deleteAccount } from "@/core/api/account";
 import { submitReceipt, type ReceiptRequest } from "@/core/api/billing";
 import { fromDocument, type CollectionName } from "@/core/documents";
 import type { Refusal } from "@/core/refusal";
-import { toRefusal, type Backend, type Unsubscribe } from "./backend";
+import { refuse, toRefusal, type Backend, type Unsubscribe } from "./backend";
 
 interface AccountListener {
   onAccount(account: Account): void;
@@ -26,9 +26,7 @@ export function createAccountService(backend: Backend): AccountService {
   return {
     watch: (userId, listener) => watchAccount(backend, userId, listener),
     saveSettings: (userId, changes) =>
-      updateDoc(doc(backend.collection("users"), userId), changes).catch((error) => {
-        throw toRefusal(error);
-      }),
+      updateDoc(doc(backend.collection("users"), userId), changes).catch(refuse),
     submitReceipt: (request) => backend.call(submitReceipt, request),
     delete: (confirmation) => backend.call(deleteAccount, { confirmation }),
   };

@@ -38,15 +38,18 @@ export function connectBackend(settings: BackendSettings, persistence: Persisten
     request: Request,
   ): Promise<Reply> {
     const send = httpsCallableFromURL<Request, Reply>(getFunctions(app), urlOf(name), { timeout });
-    try {
-      // The SDK would send an undefined field as null; JSON leaves it out.
-      return (await send(JSON.parse(JSON.stringify(request)))).data;
-    } catch (error) {
-      throw toRefusal(error);
-    }
+    // If renewing the token fails, the SDK calls as a guest, and a route would ignore the driver's zones.
+    await auth.authStateReady();
+    await auth.currentUser?.getIdToken().catch(refuse);
+    // The SDK would send an undefined field as null; JSON leaves it out.
+    return (await send(JSON.parse(JSON.stringify(request))).catch(refuse)).data;
   }
 
   return { auth, firestore, urlOf, call, collection: (name) => collection(firestore, name) };
+}
+
+export function refuse(cause: unknown): never {
+  throw toRefusal(cause);
 }
 
 /** Words a failure of a function or of Firestore for the driver. */

@@ -1,26 +1,13 @@
 import { randomUUID } from "expo-crypto";
-import {
-  deleteDoc,
-  doc,
-  onSnapshot,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-  writeBatch,
-} from "firebase/firestore";
+import { deleteDoc, doc, setDoc, updateDoc, writeBatch } from "firebase/firestore";
 import { fromDocument, toDocument } from "@/core/documents";
 import type { Favourite } from "@/core/places/favourites";
-import type { Refusal } from "@/core/refusal";
-import { toRefusal, type Backend, type Unsubscribe } from "./backend";
+import { refuse, type Backend } from "./backend";
+import { watchOwned, type WatchOwned } from "./watchOwned";
 
 /** Each write settles only once the server has taken or refused it. */
 export interface FavouriteService {
-  watch(
-    userId: string,
-    onFavourites: (favourites: Favourite[]) => void,
-    onError: (refusal: Refusal) => void,
-  ): Unsubscribe;
+  watch: WatchOwned<Favourite>;
   newId(): string;
   add(favourite: Favourite): Promise<void>;
   rename(id: string, name: string): Promise<void>;
@@ -30,18 +17,8 @@ export interface FavouriteService {
 
 export function createFavouriteService(backend: Backend): FavouriteService {
   const collection = backend.collection("favourites");
-  const refuse = (error: unknown): Promise<never> => Promise.reject(toRefusal(error));
   return {
-    watch: (userId, onFavourites, onError) =>
-      onSnapshot(
-        query(collection, where("userId", "==", userId)),
-        { includeMetadataChanges: true },
-        ({ docs, metadata }) => {
-          // Started offline, Firestore's cache is empty, and would wipe the phone's own copy.
-          if (!metadata.fromCache) onFavourites(docs.map(fromDocument<Favourite>));
-        },
-        (error) => onError(toRefusal(error)),
-      ),
+    watch: watchOwned(collection, fromDocument<Favourite>),
     newId: randomUUID,
     add: (favourite) => setDoc(doc(collection, favourite.id), toDocument(favourite)).catch(refuse),
     rename: (id, name) => updateDoc(doc(collection, id), { name }).catch(refuse),

@@ -11,7 +11,7 @@ import {
 import type { QueryConstraint, QueryDocumentSnapshot } from "firebase/firestore";
 import { fromDocument, toDocument } from "@/core/documents";
 import { TRIPS_A_PAGE, type Trip } from "@/core/history/trip";
-import { toRefusal, type Backend } from "./backend";
+import { refuse, type Backend } from "./backend";
 
 export interface HistoryService {
   /** Newest first. A full page may have more after it. */
@@ -56,8 +56,4 @@ export function createHistoryService(backend: Backend): HistoryService {
     remove: (tripId) => deleteDoc(doc(trips, tripId)).catch(refuse),
     removeAll,
   };
-}
-
-function refuse(error: unknown): never {
-  throw toRefusal(error);
 }

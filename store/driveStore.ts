@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import type { Detour } from "@/core/guidance/detour";
 import { withProgress, withRoute, type Drive } from "@/core/guidance/drive";
+import { newWarning } from "@/core/guidance/exclusions";
 import { startGuidance, type Directions, type Guidance } from "@/core/guidance/guidance";
 import { remainingS } from "@/core/guidance/outlook";
 import type { Place } from "@/core/places/types";
@@ -14,6 +15,9 @@ export interface ActiveDrive {
   detour: Detour | null;
   /** Why the last try at a new route failed, in the driver's words. */
   rerouteProblem: string | null;
+  entersNewZone: boolean;
+  /** What the latest new route couldn't stay out of, until the driver dismisses it. */
+  warning: string | null;
 }
 
 export interface Journey {
@@ -64,9 +68,11 @@ export function onGuidance(listener: (active: ActiveDrive) => void): Unsubscribe
   return useDriveStore.subscribe(tell);
 }
 
-export function openDrive(drive: Drive, guidance: Guidance): void {
+export function openDrive(drive: Drive, guidance: Guidance, warning: string | null = null): void {
   useSavedDriveStore.setState({ drive });
-  useDriveStore.setState({ active: { drive, guidance, detour: null, rerouteProblem: null } });
+  useDriveStore.setState({
+    active: { drive, guidance, detour: null, rerouteProblem: null, entersNewZone: false, warning },
+  });
 }
 
 export function updateGuidance(next: (guidance: Guidance) => Guidance): void {
@@ -85,6 +91,7 @@ export function switchRoute(directions: Directions): void {
   openDrive(
     withRoute(active.drive, directions.route),
     startGuidance(directions, active.guidance.motion),
+    newWarning(active.guidance.route, directions.route),
   );
 }
 

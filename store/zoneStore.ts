@@ -4,16 +4,14 @@ import type { AvoidZone } from "@/core/zones/types";
 import { createPersistedStore } from "./persisted";
 
 /** The driver's zones, newest first, with their own changes shown at once. */
-export const useZoneStore = createPersistedStore<{ zones: AvoidZone[] }>({
+export const useZoneStore = createPersistedStore<{ zones: AvoidZone[]; isLoaded: boolean }>({
   name: "zones",
   owner: "user",
   version: 1,
-  initial: { zones: [] },
+  initial: { zones: [], isLoaded: false },
 });
 
 interface ZoneSync {
-  /** The server has sent this driver's zones since the app started. */
-  isLoaded: boolean;
   error: Error | null;
   attempt: number;
   writesInFlight: number;
@@ -25,7 +23,6 @@ interface ZoneSync {
 }
 
 export const useZoneSyncStore = create<ZoneSync>(() => ({
-  isLoaded: false,
   error: null,
   attempt: 0,
   writesInFlight: 0,
@@ -45,9 +42,9 @@ export function showZones(change: (zones: AvoidZone[]) => AvoidZone[]): void {
 export function receiveZones(zones: AvoidZone[]): void {
   const shown = useZoneStore.getState().zones;
   showZones(() => zones);
+  useZoneStore.setState({ isLoaded: true });
   const isChanged = useZoneStore.getState().zones !== shown;
   useZoneSyncStore.setState(({ revision, writesInFlight }) => ({
-    isLoaded: true,
     // Firestore echoes a write before the server has it. The write counts when it settles.
     revision: isChanged && writesInFlight === 0 ? revision + 1 : revision,
   }));
@@ -75,5 +72,5 @@ export function retryZoneSync(): void {
 }
 
 export function resetZoneSync(): void {
-  useZoneSyncStore.setState({ isLoaded: false, error: null });
+  useZoneSyncStore.setState({ error: null });
 }

@@ -19,7 +19,7 @@ export function DetourCard({
   detour: Detour;
   hazardInM: number;
 }): ReactElement {
-  const { hazard, directions, extraS } = detour;
+  const { hazard, directions, extraS, warning } = detour;
   const { label, icon, tone } = REPORT_LOOKS[hazard.type];
   return (
     <Card isFloating style={styles.card}>
@@ -33,6 +33,11 @@ export function DetourCard({
             The way around{" "}
             {extraS < NOTICEABLE_S ? "is no slower" : `adds ${formatDuration(extraS)}`}
           </Text>
+          {warning !== null && (
+            <Text {...GLANCE_TEXT} variant="captionStrong" ink="danger">
+              {warning}
+            </Text>
+          )}
         </View>
       </View>
       <View style={styles.row}>

@@ -9,14 +9,14 @@ import { activeDrive, currentJourney, useSavedDriveStore } from "@/store/driveSt
 import { clearUserStores } from "@/store/persisted";
 import { useReportQueueStore } from "@/store/reportQueueStore";
 import { useUnsentTripStore } from "@/store/unsentTripStore";
-import { useZoneStore } from "@/store/zoneStore";
+import { receiveZones, useZoneStore } from "@/store/zoneStore";
 import { recordAbandonedDrive } from "@/tasks/drive/ending";
 import { signInAs } from "@/tests/support/accounts";
 import { hazardAt, highRisk, ONE_TURN, routeThrough } from "@/tests/support/driveRoutes";
 import { driveOn } from "@/tests/support/drives";
 import { navigate, resetDriving } from "@/tests/support/driveScreen";
 import { settle, showMap } from "@/tests/support/renderScreen";
-import { at } from "@/tests/support/roads";
+import { at, circle } from "@/tests/support/roads";
 import { zone } from "@/tests/support/zones";
 
 const PAST_THE_TURN = [
@@ -102,6 +102,35 @@ test("a failed reroute keeps the old guidance and is tried again", async () => {
 
   await driveTo(317);
   expect(screen.getByText("Next Street")).toBeOnTheScreen();
+});
+
+test("a reroute that can't stay out of the driver's zone says so, and aloud", async () => {
+  await signInAs("premium", { voiceOn: true });
+  const { driveTo, routing, speech } = await navigate({ path: PAST_THE_TURN });
+  const notices = [{ kind: "ownZone", text: "This trip can't stay out of your zone School run." }];
+  routing.plan.mockResolvedValue({ routes: [{ ...THE_NEXT_WAY.routes[0], notices }] });
+
+  await driveTo(312);
+  await driveTo(330);
+
+  expect(screen.getByText(notices[0].text)).toBeOnTheScreen();
+  expect(speech.say).toHaveBeenCalledWith(notices[0].text);
+});
+
+test.each([
+  ["across the road ahead", [0, 2000], 1],
+  ["behind the car", [0, 100], 0],
+  ["beside the route", [500, 2000], 0],
+])("a zone drawn %s, at %j, asks for %d new route", async (_, centre, count) => {
+  await signInAs("premium");
+  const { driveTo, routing } = await navigate();
+  routing.plan.mockReturnValue(new Promise(() => {}));
+  await driveTo(50);
+
+  act(() => receiveZones([zone({ shape: circle(centre, 100) })]));
+  await driveTo(51);
+
+  expect(routing.plan).toHaveBeenCalledTimes(count);
 });
 
 test("a report filed during the drive shows until it expires", async () => {

@@ -5,7 +5,8 @@ import { Refusal } from "@/core/refusal";
 import { setPreference, usePreferencesStore } from "@/store/preferencesStore";
 import { setTripEnds } from "@/store/tripStore";
 import { renderScreen, settle, showMap } from "@/tests/support/renderScreen";
-import { at, box, plannerFor, tripInput, way } from "@/tests/support/roads";
+import { quietReports } from "@/tests/support/reportServices";
+import { at, box, plannerFor, reportAt, tripInput, way } from "@/tests/support/roads";
 
 const plan = plannerFor({
   ways: [
@@ -27,10 +28,10 @@ const plan = plannerFor({
 
 const place = (name, east) => ({ name, address: "", at: at(east, 0) });
 
-async function openTrip(planRoute) {
+async function openTrip(planRoute, reports = quietReports) {
   setPreference("stayOnFreeways", false);
   setTripEnds({ origin: place("Home", 0), destination: place("Work", 4000) });
-  await renderScreen(MapScreen, { services: { routing: { plan: planRoute } } });
+  await renderScreen(MapScreen, { services: { routing: { plan: planRoute }, reports } });
   return showMap({ bounds: [...at(0, -2000), ...at(4000, 2000)] });
 }
 
@@ -67,7 +68,7 @@ test("the freeway switch is offered with its saving, and is remembered", async (
   await openTrip(async () => ({ ...plan, freewayOffer: { savedS: 720, highRiskM: 6100 } }));
   expect(screen.getByText("Saves 12 min, with 6.1 km of freeway in high-risk zones")).toBeVisible();
 
-  fireEvent(screen.getByRole("switch"), "valueChange", true);
+  fireEvent(screen.getByLabelText("Stay on freeways"), "valueChange", true);
   await settle(10);
 
   expect(usePreferencesStore.getState().stayOnFreeways).toBe(true);
@@ -95,4 +96,20 @@ test("a failed replan takes the old routes away", async () => {
   await settle(10);
 
   expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
+});
+
+test.each([
+  ["on the chosen route", [2000, 900], 2],
+  ["on another road", [2000, 2500], 1],
+])("after a closure %s, at %j, there have been %d plans", async (_, spot, count) => {
+  const [planRoute, watchAlong] = [jest.fn(async () => plan), jest.fn(quietReports.watchAlong)];
+  await openTrip(planRoute, { ...quietReports, watchAlong });
+  const [, listener] = watchAlong.mock.lastCall;
+
+  act(() =>
+    listener.onReports([{ ...reportAt("closure", spot), status: "active", expiresAt: Infinity }]),
+  );
+  await settle(10);
+
+  expect(planRoute).toHaveBeenCalledTimes(count);
 });

@@ -54,7 +54,8 @@ export function ZoneList({ selectedId, canChange, onSelect, onDraw }: Props): Re
 }
 
 function NoZones({ onDraw }: Pick<Props, "onDraw">): ReactElement {
-  const { isLoaded, error } = useZoneSyncStore();
+  const { isLoaded } = useZoneStore();
+  const { error } = useZoneSyncStore();
   const { membership } = useAccount();
   const isOnline = useIsOnline();
   if (membership === "guest" || membership === "free") return <PremiumWall feature="zones" />;

@@ -1,6 +1,7 @@
 import type { RouteRequest } from "../api/routing";
 import { distanceM } from "../geo/measure";
 import type { RouteHazard } from "../routing/types";
+import { newWarning } from "./exclusions";
 import { OFF_ROUTE_M, type Directions, type Guidance } from "./guidance";
 import { hazardsOn, newBlockages } from "./hazards";
 import { remainingS } from "./outlook";
@@ -13,6 +14,7 @@ export interface Detour {
   directions: Directions;
   track: Track;
   extraS: number;
+  warning: string | null;
 }
 
 /** Null when the best route from here still passes the hazard. */
@@ -25,7 +27,13 @@ export async function findDetour(
   const directions = await reroute(plan, trip, guidance.motion);
   const track = trackOf(directions.route.line);
   if (hazardsOn(track, [hazard]).length > 0) return null;
-  return { hazard, directions, track, extraS: directions.route.durationS - remainingS(guidance) };
+  return {
+    hazard,
+    directions,
+    track,
+    extraS: directions.route.durationS - remainingS(guidance),
+    warning: newWarning(guidance.route, directions.route),
+  };
 }
 
 /** False once the report has gone or is behind the driver, or they have passed the turn-off. */

@@ -9,9 +9,16 @@ export function toPlanInput(
   zones: readonly AvoidZone[],
   reports: readonly RoadReport[],
 ): PlanInput {
-  const avoidZones: ZoneToAvoid[] = zones
-    .filter((zone) => zone.enabled && !ignoredZoneIds.includes(zone.id))
-    .sort((a, b) => a.createdAt - b.createdAt);
+  const avoidZones = zonesInForce(zones, { ignoredZoneIds });
   if (draftZone) avoidZones.push({ id: DRAFT_ZONE_ID, name: "New zone", shape: draftZone });
   return { from, to, headingDeg, stayOnFreeways, avoidZones, reports };
+}
+
+export function zonesInForce(
+  zones: readonly AvoidZone[],
+  { ignoredZoneIds }: Pick<RouteRequest, "ignoredZoneIds">,
+): ZoneToAvoid[] {
+  return zones
+    .filter((zone) => zone.enabled && !ignoredZoneIds.includes(zone.id))
+    .sort((a, b) => a.createdAt - b.createdAt);
 }

@@ -26,12 +26,17 @@ export function narrate(
   before: Narration,
   guidance: Guidance,
   detourAround?: RoadReport,
+  warning?: string | null,
 ): Narrated {
   const { route, motion } = guidance;
   const covered =
     route === before.route ? before.covered : before.covered.filter((topic) => !isStepTopic(topic));
   const hasPaused = Math.abs(motion.timeMs - before.spokeAtMs) >= PAUSE_MS;
-  const cue = dueCues(guidance, hasPaused, detourAround).find(
+  const news = [
+    ...(warning ? [{ topics: [warning], text: warning }] : []),
+    ...(detourAround ? [detourOffer(detourAround)] : []),
+  ];
+  const cue = dueCues(guidance, hasPaused, news).find(
     ({ topics }) => !topics.some((topic) => covered.includes(topic)),
   );
   if (!cue) return { narration: { ...before, route, covered }, words: null };
@@ -46,10 +51,9 @@ export function narrate(
 }
 
 /** Most urgent first. */
-function dueCues(guidance: Guidance, hasPaused: boolean, detourAround?: RoadReport): Cue[] {
+function dueCues(guidance: Guidance, hasPaused: boolean, news: Cue[]): Cue[] {
   if (guidance.phase.kind === "arrived") return [ARRIVAL];
   if (guidance.phase.kind === "offRoute" || isPastLimit(guidance) || !guidance.hasSignal) return [];
   if (!hasPaused) return calls(guidance);
-  const offers = detourAround ? [detourOffer(detourAround)] : [];
-  return [...calls(guidance), ...offers, ...warnings(guidance), ...previews(guidance)];
+  return [...calls(guidance), ...news, ...warnings(guidance), ...previews(guidance)];
 }

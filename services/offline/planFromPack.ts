@@ -23,7 +23,11 @@ export async function planFromPack(pack: OpenPack, request: RouteRequest): Promi
   }
   const riskZones = useRiskStore.getState().zones;
   // A route that ignored zones or reports would be worse than none.
-  if (riskZones.length === 0 || useReportCacheStore.getState().freshAt === null) {
+  if (
+    riskZones.length === 0 ||
+    !useZoneStore.getState().isLoaded ||
+    useReportCacheStore.getState().freshAt === null
+  ) {
     throw new Refusal(
       "unavailable",
       "Connect once, so that Ompad can save the latest zones and reports.",

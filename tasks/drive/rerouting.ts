@@ -12,14 +12,14 @@ import {
 
 const RETRY_AFTER_MS = 5 * SECOND_MS;
 
-/** Asks for a new route for as long as the driver is off the old one, which stays until then. */
-export function rerouteWhenAstray(plan: PlanRoute): Unsubscribe {
+/** Asks for a new route for as long as one is needed. The old one stays until then. */
+export function rerouteWhenNeeded(plan: PlanRoute): Unsubscribe {
   let isAsking = false;
   let askedAtMs = -Infinity;
 
   return onGuidance((active) => {
-    const { phase, motion } = active.guidance;
-    if (phase.kind !== "offRoute") {
+    const { motion } = active.guidance;
+    if (!needsNewRoute(active)) {
       if (active.rerouteProblem) changeDrive({ rerouteProblem: null });
       return;
     }
@@ -30,10 +30,14 @@ export function rerouteWhenAstray(plan: PlanRoute): Unsubscribe {
   });
 }
 
+function needsNewRoute({ guidance, entersNewZone }: ActiveDrive): boolean {
+  return guidance.phase.kind === "offRoute" || entersNewZone;
+}
+
 async function replaceRoute(plan: PlanRoute, { drive, guidance }: ActiveDrive): Promise<void> {
   const isStillWanted = (): boolean => {
-    const latest = activeDrive()?.guidance;
-    return latest?.track === guidance.track && latest.phase.kind === "offRoute";
+    const latest = activeDrive();
+    return latest?.guidance.track === guidance.track && needsNewRoute(latest);
   };
   try {
     const directions = await reroute(plan, drive.request, guidance.motion);

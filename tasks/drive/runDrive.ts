@@ -10,8 +10,9 @@ import { offerDetours } from "./detours";
 import { recordDrive } from "./ending";
 import { followFixes } from "./fixes";
 import { watchHazards } from "./hazards";
-import { rerouteWhenAstray } from "./rerouting";
+import { rerouteWhenNeeded } from "./rerouting";
 import { speakGuidance } from "./voice";
+import { watchOwnZones } from "./zones";
 
 interface Means extends Pick<Services, "location" | "reports" | "speech"> {
   planRoute: PlanRoute;
@@ -40,7 +41,8 @@ function workUntilArrival({ location, reports, planRoute, shareSpeed }: Means): 
   return [
     location.keepWatching(showError),
     followFixes(),
-    rerouteWhenAstray(planForNow),
+    watchOwnZones(),
+    rerouteWhenNeeded(planForNow),
     watchHazards(reports),
     offerDetours(planForNow),
     onGuidance(({ guidance: { phase, route, alongM, motion } }) => {

@@ -27,7 +27,7 @@ export function speakGuidance(speech: SpeechService): Unsubscribe {
     const isOn = membership === "premium" && settings.voiceOn;
     if (!active || !isOn || active.guidance.phase.kind === "offRoute") return hush();
 
-    const next = narrate(narration, active.guidance, active.detour?.hazard);
+    const next = narrate(narration, active.guidance, active.detour?.hazard, active.warning);
     narration = next.narration;
     if (next.words === null) return;
     mayBeSpeaking = true;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@/core/time";
 import { button, expect, test } from "./support/app";
 import { drawn, longPressMap, panTo } from "./support/map";
 import { capture } from "./support/screenshots";
@@ -86,4 +87,16 @@ test("with location refused, the origin is typed in", async ({ openApp }) => {
   await pickPlace(page, "Athlone Stadium");
 
   expect(distanceM((await chosenLine(page))[0], ATHLONE_STADIUM)).toBeLessThan(500);
+});
+
+test("a driver whose sign-in can't be renewed isn't routed as a guest", async ({ openApp }) => {
+  const { page } = await openApp({ as: "premium" });
+  await page.route(/securetoken/, (route) => route.abort());
+  await panTo(page, CITY_CENTRE, 14);
+  await longPressMap(page, CITY_CENTRE);
+  await page.clock.setFixedTime(Date.now() + 2 * HOUR_MS);
+
+  await button(page, "Route here").tap();
+
+  await expect(page.getByText("Couldn't plan your route")).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { planFromPack } from "@/services/offline/planFromPack";
 import { cacheReports, clearReportCache } from "@/store/reportCacheStore";
 import { useReportQueueStore } from "@/store/reportQueueStore";
 import { setRiskZones } from "@/store/riskStore";
-import { showZones } from "@/store/zoneStore";
+import { receiveZones } from "@/store/zoneStore";
 import { signInAs } from "../support/accounts";
 import { callerOf, driver, metro } from "../support/functions";
 import { aReport } from "../support/reports";
@@ -60,14 +60,14 @@ async function obstruct(line, { uid }) {
   await Promise.all(
     reports.map((report) => collection("reports").doc(report.id).set(toDocument(report))),
   );
-  showZones(() => zones);
+  receiveZones(zones);
   cacheReports(reports);
 }
 
 beforeEach(async () => {
   await signInAs("premium");
   setRiskZones(riskZones);
-  showZones(() => []);
+  receiveZones([]);
   cacheReports([]);
   useReportQueueStore.setState({ queue: [] });
 });

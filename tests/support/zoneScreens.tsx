@@ -42,7 +42,7 @@ export async function renderZones({
   showsTab = true,
 } = {}) {
   await signInAs(as);
-  useZoneStore.setState({ zones: [] });
+  useZoneStore.setState({ zones: [], isLoaded: false });
   useZoneSyncStore.setState(useZoneSyncStore.getInitialState());
   setOnline(true);
   hideToast();
