@@ -6,7 +6,7 @@ import { endOfShare, isNews, SEND_EVERY_MS, type Whereabouts } from "@/core/shar
 import type { Unsubscribe } from "@/services/backend";
 import type { SharingService } from "@/services/sharing";
 import { currentJourney, useDriveStore, type Journey } from "@/store/driveStore";
-import { onEachFix, usePositionStore } from "@/store/positionStore";
+import { onEachFix } from "@/store/positionStore";
 import { activeShare, changeShare, closeShare } from "@/store/shareStore";
 import { showError, showToast } from "@/store/toastStore";
 
@@ -54,9 +54,8 @@ export function sendPositions(sharing: SharingService, id: string): Unsubscribe 
     if (share?.id !== id || arrival || !journey?.arrivedAt) return;
     arrival = journey;
     changeShare({ hasArrived: true, expiresAt: endOfShare(share.expiresAt, journey.arrivedAt) });
-    triedAt = -Infinity;
-    const { fix } = usePositionStore.getState();
-    if (fix) onFix(fix);
+    // Sent even while paused, since it starts the server's five minutes and tells of no new place.
+    send({ at: journey.destination.at, headingDeg: null, journey }).catch(showUnlessOffline);
   }
 
   const subscriptions = [

@@ -6,9 +6,12 @@ import { Refusal } from "@/core/refusal";
 import { MINUTE_MS, SECOND_MS } from "@/core/time";
 import { useShareSync } from "@/hooks/useShareSync";
 import { setOnline } from "@/store/connectionStore";
+import { closeDrive, openDrive } from "@/store/driveStore";
 import { usePositionStore } from "@/store/positionStore";
 import { useShareStore } from "@/store/shareStore";
 import { signInAs } from "@/tests/support/accounts";
+import { driving, ONE_TURN, routeThrough } from "@/tests/support/driveRoutes";
+import { driveOn, guidanceFor } from "@/tests/support/drives";
 import { renderScreen, settle } from "@/tests/support/renderScreen";
 import { ShareButton } from "./ShareButton";
 import { ShareFrame } from "./ShareFrame";
@@ -71,6 +74,7 @@ const shareBar = () => screen.queryByText(/^Sharing location until/);
 
 beforeEach(async () => {
   await signInAs("premium");
+  closeDrive();
   setOnline(true);
   AppState.currentState = "active";
   useShareStore.setState({ share: null, unsentStops: [] });
@@ -122,6 +126,17 @@ test("without background permission sharing pauses there, and the sheet says so"
   await driveFor(20);
   expect(sharing.update).not.toHaveBeenCalled();
   expect(screen.getByText("Sharing pauses in the background")).toBeOnTheScreen();
+});
+
+test("an arrival reaches the server even while sharing is paused", async () => {
+  const { sharing } = await startSharing({ allowsBackground: false });
+  AppState.currentState = "background";
+  const route = routeThrough(ONE_TURN);
+  const arrived = { ...guidanceFor(route, driving(ONE_TURN)[0]), phase: { kind: "arrived" } };
+
+  await act(async () => openDrive(driveOn(route, Date.now()), arrived));
+
+  expect(sharing.update.mock.lastCall[1].trip.hasArrived).toBe(true);
 });
 
 test("a Stop without a connection stops sending at once and reaches the server later", async () => {
