@@ -24,6 +24,10 @@ export function isRefusal(error: unknown, ...reasons: RefusalReason[]): boolean 
   return error instanceof Refusal && reasons.includes(error.reason);
 }
 
+export function timeOut(): never {
+  throw new Refusal("timedOut", "That took too long. Please try again.");
+}
+
 /** Screens show errors through this, so that a raw one never reaches the driver. */
 export function messageFor(error: unknown): string {
   return error instanceof Refusal ? error.message : "Something went wrong. Please try again.";

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { SECOND_MS } from "@/core/time";
 import { useServices } from "@/providers/services";
-import { tidyPacks } from "@/services/offline/packFolders";
+import { deletePack, tidyPacks } from "@/services/offline/packFolders";
 import { askServer } from "@/services/offline/takeover";
-import { readyPack, usePackStore } from "@/store/packStore";
+import { hasAnyPack, readyPack, usePackDownloadStore, usePackStore } from "@/store/packStore";
 import { useReachStore } from "@/store/reachStore";
 import { showError, showToast } from "@/store/toastStore";
 import { useAccount } from "./useAccount";
@@ -17,9 +17,22 @@ const PROBE_EVERY_MS = 15 * SECOND_MS;
 export function useOfflineSync(): void {
   const { files } = useServices();
   useEffect(() => void tidyPacks(files).catch(showError), [files]);
-  useReportCacheSync(usePackStore(({ installed, unfinished }) => Boolean(installed ?? unfinished)));
+  useReportCacheSync(usePackStore(hasAnyPack));
+  usePackRemovalOnSignOut();
   useServerProbe();
   useOutdatedPackNotice();
+}
+
+/** The pack outlasts a lapse, but not the account that paid for it. */
+function usePackRemovalOnSignOut(): void {
+  const { files } = useServices();
+  const isGuest = useAccount().user === null;
+  const download = usePackDownloadStore((transfer) => (isGuest ? transfer : null));
+  const hasPack = usePackStore(hasAnyPack);
+  useEffect(() => {
+    if (download?.state === "downloading") download.cancel();
+    else if (isGuest && hasPack) deletePack(files).catch(showError);
+  }, [isGuest, hasPack, download, files]);
 }
 
 function useServerProbe(): void {

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { Refusal } from "@/core/refusal";
+import { timeOut } from "@/core/refusal";
 import { SECOND_MS } from "@/core/time";
+import { withinTime } from "@/lib/withinTime";
 import { useServices } from "@/providers/services";
 
 const PATIENCE_MS = 10 * SECOND_MS;
@@ -19,13 +20,9 @@ export function useBeforeSignOut(farewell: Farewell): void {
 }
 
 function sayFarewells(): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    // On a dead connection, a Firestore write waits for ever.
-    const timer = setTimeout(reject, PATIENCE_MS, new Refusal("timedOut", "That took too long."));
-    Promise.all([...farewells].map((farewell) => farewell()))
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
-  });
+  const saying = Promise.all([...farewells].map((farewell) => farewell()));
+  // On a dead connection, a Firestore write waits for ever.
+  return withinTime(saying, PATIENCE_MS, timeOut);
 }
 
 interface SignOut {

@@ -24,6 +24,10 @@ export const usePackStore = createPersistedStore<Packs>({
   initial: { installed: null, unfinished: null },
 });
 
+export function hasAnyPack({ installed, unfinished }: Packs): boolean {
+  return Boolean(installed ?? unfinished);
+}
+
 /** The installed pack, unless an update of the app has left it unreadable. */
 export function readyPack({ installed }: Packs): PackManifest | null {
   return installed?.manifest.format === PACK_FORMAT ? installed.manifest : null;

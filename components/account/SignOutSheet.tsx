@@ -6,14 +6,14 @@ import { useSignOut } from "@/hooks/useSignOut";
 const ASKING = {
   title: "Sign out?",
   detail:
-    "Your data leaves this phone and stays in your account. Anything still waiting for a connection is lost.",
+    "Your data and any offline map leave this phone. Your account keeps all but what is still waiting to be sent.",
   confirmLabel: "Sign out",
 };
 
 const UNREACHABLE = {
-  title: "Can't reach Ompad",
+  title: "Some things haven't been sent",
   detail:
-    "If you sign out now, alerts may reach this phone for a while, and a shared link shows your last position until it runs out.",
+    "If you sign out now, an unsaved trip is lost, alerts may reach this phone for a while, and a shared link shows your last position until it runs out.",
   confirmLabel: "Sign out anyway",
 };
 

@@ -1,10 +1,11 @@
 import { logger } from "firebase-functions/logger";
 import { ROUTING_TIMEOUT_MS, type RouteRequest } from "@/core/api/routing";
-import { Refusal } from "@/core/refusal";
+import { Refusal, timeOut } from "@/core/refusal";
 import type { RiskLevels } from "@/core/risk/types";
 import { createPlanner } from "@/core/routing/planner";
 import type { Plan, Planner } from "@/core/routing/types";
 import { toPlanInput } from "@/core/trip/planInput";
+import { withinTime } from "@/lib/withinTime";
 import { hasPremium } from "../platform/callers";
 import type { MetroData } from "../platform/metroData";
 import { readRoadReports } from "../reports/roadReports";
@@ -50,13 +51,9 @@ function plannerFor(metro: MetroData, levels: RiskLevels): Planner {
 
 /** A route that ignored a zone or a report would be worse than none, so a failed read fails it. */
 function readInTime<Value>(reading: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const giveUp = (): void => reject(new Refusal("timedOut", "Finding a route took too long."));
-    const timer = setTimeout(giveUp, ROUTING_TIMEOUT_MS);
-    const fail = (error: unknown): void => {
-      logger.error("Reading zones and reports failed", error);
-      reject(new Refusal("unavailable", "We couldn't check the latest zones and reports."));
-    };
-    reading.then(resolve, fail).finally(() => clearTimeout(timer));
+  const checked = reading.catch((error: unknown) => {
+    logger.error("Reading zones and reports failed", error);
+    throw new Refusal("unavailable", "We couldn't check the latest zones and reports.");
   });
+  return withinTime(checked, ROUTING_TIMEOUT_MS, timeOut);
 }

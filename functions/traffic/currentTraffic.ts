@@ -1,4 +1,3 @@
-import { setTimeout as delay } from "node:timers/promises";
 import { Timestamp } from "firebase-admin/firestore";
 import { logger } from "firebase-functions/logger";
 import { fromDocument } from "@/core/documents";
@@ -6,6 +5,7 @@ import { SECOND_MS } from "@/core/time";
 import { medianSpeeds, SPEED_LIFE_MS, type SpeedSample } from "@/core/traffic/liveSpeeds";
 import { typicalSlowdown } from "@/core/traffic/profile";
 import type { Traffic } from "@/core/traffic/types";
+import { withinTime } from "@/lib/withinTime";
 import { collection } from "../platform/firebase";
 import type { MetroData } from "../platform/metroData";
 
@@ -24,7 +24,7 @@ export async function readTraffic(
 ): Promise<Traffic | undefined> {
   try {
     catchingUp ??= catchUp(metro, Date.now()).finally(() => (catchingUp = undefined));
-    const liveKmh = await Promise.race([catchingUp, delay(PATIENCE_MS, null, { ref: false })]);
+    const liveKmh = await withinTime(catchingUp, PATIENCE_MS, () => null);
     if (liveKmh) return { slowdown: typicalSlowdown(departAt), liveKmh };
     logger.warn("Live speeds took too long to read.");
   } catch (error) {

@@ -1,4 +1,5 @@
 import { isRefusal } from "@/core/refusal";
+import { withinTime } from "@/lib/withinTime";
 import { useConnectionStore } from "@/store/connectionStore";
 import { readyPack, usePackStore } from "@/store/packStore";
 import { setOutOfReach, useReachStore } from "@/store/reachStore";
@@ -50,11 +51,6 @@ export async function askServer<Answer>(
 
 function withinPatience<Answer>(asking: Promise<Answer>): Promise<Answer | typeof NO_ANSWER> {
   const { isOutOfReach } = useReachStore.getState();
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => resolve(NO_ANSWER),
-      isOutOfReach ? PATIENCE_WHILE_OUT_OF_REACH_MS : PATIENCE_MS,
-    );
-    asking.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  const patienceMs = isOutOfReach ? PATIENCE_WHILE_OUT_OF_REACH_MS : PATIENCE_MS;
+  return withinTime(asking, patienceMs, (): typeof NO_ANSWER => NO_ANSWER);
 }
