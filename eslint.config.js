@@ -35,6 +35,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "no-nested-ternary": "error",
+      curly: ["error", "multi-line"],
     },
   },
   {

@@ -3,7 +3,8 @@ import { boundsOf, growBounds } from "@/core/geo/bounds";
 import type { Guidance } from "@/core/guidance/guidance";
 import { carPose } from "@/core/guidance/pose";
 import { lineBetween } from "@/core/guidance/track";
-import type { MapCamera } from "@/providers/map";
+import { SECOND_MS } from "@/core/time";
+import { FOLLOW_GLIDE_MS, type MapCamera } from "@/providers/map";
 
 export interface DriveCamera {
   view: "following" | "overview" | "panned";
@@ -14,8 +15,8 @@ export interface DriveCamera {
   letGo: () => void;
 }
 
-// The map takes until the next fix to glide to its target, so it aims at where the car will be.
-const GLIDE_S = 1;
+// The map takes a moment to glide to its target, so it aims at where the car will be.
+const GLIDE_S = FOLLOW_GLIDE_MS / SECOND_MS;
 const STANDING_ZOOM = 17.6;
 const FREEWAY_ZOOM = 16;
 const WIDEST_ZOOM = 14;

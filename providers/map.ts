@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import type { Bounds, LngLat } from "@/core/geo/types";
 
 export interface MapArea {
@@ -48,7 +49,7 @@ export interface OfflineTiles {
 
 /** All that a map does. Decisions are made above this type, so a map only draws. */
 export interface MapProps {
-  /** The map moves each time this is a new object. Fingers pan and zoom, but never turn it. */
+  /** The map moves each time this is a new object. Fingers can't turn or tilt a fitted one. */
   camera: MapCamera;
   /** What other views cover. The camera and the map's own logo keep clear of it. */
   insets?: { top: number; bottom: number };
@@ -72,6 +73,9 @@ export interface MapProps {
 }
 
 export const NO_INSETS = { top: 0, bottom: 0 };
+
+/** A following camera glides until the next fix, except on Apple Maps, which picks its own pace. */
+export const FOLLOW_GLIDE_MS = Platform.OS === "ios" ? 350 : 1000;
 
 /** Points left clear around bounds that a camera fits. */
 export const FIT_MARGIN = 40;

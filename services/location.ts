@@ -47,6 +47,8 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 
 const watchers = new Set<(fix: Fix) => void>();
 const keepers = new Set<symbol>();
+// Android restores a killed app's task without its foreground service, so that one doesn't count.
+let hasStartedTask = false;
 let lastTaskChange: Promise<unknown> = Promise.resolve();
 
 export const phoneLocation: LocationService = {
@@ -96,10 +98,14 @@ export async function receiveTaskLocations(locations: Location.LocationObject[])
 /** Starts and stops take turns, so that a quick stop can't overtake its start. */
 function syncLocationTask(): Promise<unknown> {
   lastTaskChange = Promise.allSettled([lastTaskChange]).then(async () => {
-    const isRunning = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK);
-    if (keepers.size > 0 && !isRunning)
+    const isWanted = keepers.size > 0;
+    if (isWanted && !hasStartedTask) {
       await Location.startLocationUpdatesAsync(LOCATION_TASK, TASK_OPTIONS);
-    if (keepers.size === 0 && isRunning) await Location.stopLocationUpdatesAsync(LOCATION_TASK);
+    }
+    if (!isWanted && (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))) {
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK);
+    }
+    hasStartedTask = isWanted;
   });
   return lastTaskChange;
 }

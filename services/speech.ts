@@ -2,12 +2,18 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-aud
 import * as Speech from "expo-speech";
 import { METRO } from "@/core/metro/metro";
 import { once } from "@/core/once";
+import { timeOut } from "@/core/refusal";
+import { withinTime } from "@/lib/withinTime";
 
 export interface SpeechService {
   /** Says the words after any that came before them. */
   say(words: string): Promise<void>;
   stop(): Promise<void>;
 }
+
+// On Android, a speech engine that didn't start never answers at all.
+const LISTING_PATIENCE_MS = 3000;
+const SPEAKING_PATIENCE_MS = 45_000;
 
 let latestUtterance: Promise<void> | undefined;
 
@@ -21,7 +27,9 @@ const silence = once((): AudioPlayer => {
 /** Android ignores the region in a language, so the voice has to be named. */
 const localVoice = once(async (): Promise<string | undefined> => {
   // A phone that can't list its voices still has a default one.
-  const [listing] = await Promise.allSettled([Speech.getAvailableVoicesAsync()]);
+  const [listing] = await Promise.allSettled([
+    withinTime(Speech.getAvailableVoicesAsync(), LISTING_PATIENCE_MS, timeOut),
+  ]);
   const voices = listing.status === "fulfilled" ? listing.value : [];
   return voices.find(
     ({ language, name }) => language === METRO.language && !name.endsWith("network"),
@@ -47,7 +55,9 @@ export const phoneSpeech: SpeechService = {
       }),
     );
     latestUtterance = utterance;
-    await utterance.finally(() => utterance === latestUtterance && silence().pause());
+    await withinTime(utterance, SPEAKING_PATIENCE_MS, timeOut).finally(
+      () => utterance === latestUtterance && silence().pause(),
+    );
   },
 
   async stop() {

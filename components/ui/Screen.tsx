@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/useColors";
 import { GUTTER, TOUCH_TARGET } from "@/lib/theme";
 import { IconButton } from "./IconButton";
@@ -35,13 +35,19 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  // The share bar pushes a screen down, which the keyboard avoider can't see for itself.
+  const [gapAbove, setGapAbove] = useState(0);
+  const appHeight = useSafeAreaFrame().height;
   const frame = {
     backgroundColor: useColors().page,
     paddingTop: insets.top,
     paddingBottom: kind === "tab" ? 0 : insets.bottom,
   };
   return (
-    <View style={[styles.fill, frame]}>
+    <View
+      style={[styles.fill, frame]}
+      onLayout={({ nativeEvent }) => setGapAbove(appHeight - nativeEvent.layout.height)}
+    >
       {kind === "pushed" && (
         <View style={styles.header}>
           <IconButton label="Back" icon="chevron-back" onPress={onBack} />
@@ -59,7 +65,11 @@ export function Screen({
           {headerAction}
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={kind === "tab" ? 0 : gapAbove}
+        style={styles.fill}
+      >
         {scrolls ? (
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}

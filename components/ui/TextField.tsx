@@ -17,8 +17,11 @@ interface Props extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
 export function TextField({ label, hint, error, trailing, ...input }: Props): ReactElement {
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
+  const isOnSheet = useContext(OnSheetContext);
+  // A sheet gets its parent's props a render late, which would undo and redo each letter typed.
+  const [keepsOwnText] = useState({ value: undefined, defaultValue: input.value });
   // A sheet moves clear of the keyboard only for its own kind of input.
-  const Input = useContext(OnSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = isOnSheet ? BottomSheetTextInput : TextInput;
   const restingBorder = isFocused ? colors.accent : colors.outline;
   return (
     <View style={styles.field}>
@@ -37,6 +40,7 @@ export function TextField({ label, hint, error, trailing, ...input }: Props): Re
           onBlur={() => setFocused(false)}
           style={[styles.input, input.multiline && styles.multiline, { color: colors.text }]}
           {...input}
+          {...(isOnSheet && keepsOwnText)}
         />
         {trailing}
       </Card>

@@ -31,8 +31,13 @@ function check(bundle: string, sources: string[]): void {
   console.log(`${bundle}: ${sources.length} modules, none from dev/, tests/ or scripts/`);
 }
 
-const EXPORT = "export --platform android --platform ios --source-maps --no-bytecode --output-dir";
-run("expo", [...EXPORT.split(" "), FOLDER], { env: { ...process.env, EXPO_OFFLINE: "1" } });
+const EXPORT =
+  "export --platform android --platform ios --source-maps --no-bytecode --no-minify --output-dir";
+run("expo", [...EXPORT.split(" "), FOLDER], {
+  env: { ...process.env, EXPO_OFFLINE: "1" },
+  stdout: "ignore",
+  stderr: "inherit",
+});
 
 check("Android", phoneSources("android"));
 check("iOS", phoneSources("ios"));

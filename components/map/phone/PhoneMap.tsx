@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Fragment, useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, type LayoutRectangle } from "react-native";
 import MapView, { type MapPressEvent } from "react-native-maps";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLatest } from "@/hooks/useLatest";
 import { driverZIndex, NO_INSETS, type MapProps } from "@/providers/map";
 import { initialView, measureViewport, moveCamera } from "./camera";
@@ -9,8 +11,18 @@ import { Areas, Lines, Pin, Pins } from "./layers";
 import { TileLayer } from "./TileLayer";
 
 /** The platform's own map: Apple Maps on iOS and Google Maps on Android. */
-export function PhoneMap(props: MapProps): ReactElement {
+export function PhoneMap(props: MapProps): ReactElement | null {
+  // Android detaches a covered map, and brings its lines and areas back in their first shapes.
+  const isDetached = !useIsFocused() && Platform.OS === "android";
+  return isDetached ? null : <NativeMap {...props} />;
+}
+
+function NativeMap(props: MapProps): ReactElement {
   const { camera, insets = NO_INSETS, driver, offlineTiles } = props;
+  // iOS adds the safe area to a map's padding by itself.
+  const addedPadding = Platform.select({ ios: useSafeAreaInsets().top, default: 0 });
+  const padding = { ...insets, top: Math.max(0, insets.top - addedPadding), left: 0, right: 0 };
+  const isFollowing = camera.kind === "follow";
   const map = useRef<MapView>(null);
   const moves = useRef(0);
   const [firstView] = useState(() => initialView(camera));
@@ -28,8 +40,7 @@ export function PhoneMap(props: MapProps): ReactElement {
     const movesBefore = moves.current;
     const viewport = await measureViewport(map.current, layout, insets);
     // A following camera never rests for long, so there a slightly old viewport has to do.
-    if (moves.current === movesBefore || camera.kind === "follow")
-      props.onViewportChange?.(viewport);
+    if (moves.current === movesBefore || isFollowing) props.onViewportChange?.(viewport);
   };
   // A map that opens where it is wanted never moves, and so never comes to rest.
   const latestReporter = useLatest(reportViewport);
@@ -50,12 +61,13 @@ export function PhoneMap(props: MapProps): ReactElement {
       ref={map}
       testID="map"
       style={StyleSheet.absoluteFill}
-      mapPadding={canMove ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={canMove ? padding : undefined}
       // On iOS the tile layer hides the base map itself.
       mapType={offlineTiles && Platform.OS === "android" ? "none" : "standard"}
       showsTraffic={props.showsTraffic}
-      rotateEnabled={false}
-      pitchEnabled={false}
+      // Without these, Apple Maps ignores a camera's heading and pitch.
+      rotateEnabled={isFollowing}
+      pitchEnabled={isFollowing}
       showsCompass={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}

@@ -15,7 +15,8 @@ export function TileLayer({ folder, maxZoom }: OfflineTiles): ReactElement {
       maximumNativeZ={maxZoom}
       offlineMode
       shouldReplaceMapContent
-      zIndex={0}
+      // Android ignores a polygon's zIndex, and leaves it at 0.
+      zIndex={-1}
     />
   );
 }

@@ -1,12 +1,10 @@
 import type MapView from "react-native-maps";
 import type { Camera, MapViewProps } from "react-native-maps";
 import { boundsOf } from "@/core/geo/bounds";
-import { FIT_MARGIN, type MapCamera, type MapViewport } from "@/providers/map";
+import { FIT_MARGIN, FOLLOW_GLIDE_MS, type MapCamera, type MapViewport } from "@/providers/map";
 import { fromLatLng, toLatLng, toRegion } from "./coordinates";
 
 const FOLLOW_PITCH_DEG = 45;
-// As long as the wait for the next fix, so that the camera never stands still.
-const FOLLOW_GLIDE_MS = 1000;
 // Apple Maps takes a height where Google Maps takes a zoom. This gives about 600 m at zoom 17.
 const ALTITUDE_AT_ZOOM_0_M = 80_000_000;
 

@@ -6,6 +6,9 @@ import { toLatLng } from "./coordinates";
 // Long enough for a pin's icon to be drawn. Tracking for longer ruins the frame rate.
 const FACE_SETTLES_MS = 500;
 
+// Children are sorted by zIndex, and a line that pins reorder comes back in its first shape.
+const LOWEST_PIN_Z_INDEX = 500;
+
 const Area = memo(function Area({ area }: { area: MapArea }): ReactElement {
   const [outline, ...holes] = area.rings.map((ring) => ring.map(toLatLng));
   return (
@@ -62,7 +65,7 @@ export const Pin = memo(function Pin({ pin, zIndex }: PinProps): ReactElement {
       coordinate={toLatLng(pin.at)}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!isSettled}
-      zIndex={zIndex}
+      zIndex={LOWEST_PIN_Z_INDEX + zIndex}
       onPress={() => pin.onTap?.()}
     >
       {pin.face}

@@ -1,5 +1,5 @@
 import { Map as LibreMap } from "maplibre-gl";
-import { FIT_MARGIN, type MapCamera } from "@/providers/map";
+import { FIT_MARGIN, FOLLOW_GLIDE_MS, type MapCamera } from "@/providers/map";
 import { PORTS } from "../../addresses";
 import { addOverlayLayers } from "./overlays";
 
@@ -48,7 +48,7 @@ export function moveCamera(map: LibreMap, camera: MapCamera): void {
   const isHidden = map.getContainer().clientHeight === 0;
   if (isHidden) return;
   map.resize();
-  if (camera.kind === "follow")
-    map.easeTo({ ...following(camera), duration: 1000, easing: (t) => t });
-  else map.fitBounds(camera.bounds, { padding: FIT_MARGIN, pitch: 0, duration: GLIDE_MS });
+  if (camera.kind === "follow") {
+    map.easeTo({ ...following(camera), duration: FOLLOW_GLIDE_MS, easing: (t) => t });
+  } else map.fitBounds(camera.bounds, { padding: FIT_MARGIN, pitch: 0, duration: GLIDE_MS });
 }
