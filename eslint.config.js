@@ -25,6 +25,17 @@ const zones = [
 module.exports = defineConfig([
   { ignores: ["build", "**/.expo", "**/expo-env.d.ts"] },
   expo,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],

@@ -3,8 +3,8 @@ import { PremiumWall } from "@/components/premium/PremiumWall";
 import { PlacePicker } from "@/components/search/PlacePicker";
 import { goBack, Screen } from "@/components/ui/Screen";
 import type { Place } from "@/core/places/types";
-import { useAccount } from "@/hooks/useAccount";
-import { useFavouriteActions } from "@/hooks/useFavouriteActions";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useFavouriteActions } from "@/hooks/favourites/useFavouriteActions";
 
 export default function AddFavouriteScreen(): ReactElement {
   const { add } = useFavouriteActions();

@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { useTripDraft, YOUR_LOCATION } from "@/hooks/useTripDraft";
+import { useTripDraft, YOUR_LOCATION } from "@/hooks/search/useTripDraft";
 
 export default function SearchScreen(): ReactElement {
   const { field } = useLocalSearchParams();

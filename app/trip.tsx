@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { TripDetail } from "@/components/history/TripDetail";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { useHistory } from "@/hooks/useHistory";
+import { useHistory } from "@/hooks/history/useHistory";
 import { formatDate } from "@/lib/format";
 
 export default function TripScreen(): ReactElement {

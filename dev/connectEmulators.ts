@@ -1,6 +1,6 @@
+import { connectBackend, type Backend } from "@/services/backend";
 import { connectAuthEmulator, type Persistence } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
-import { connectBackend, type Backend } from "@/services/backend";
 import { functionsUrl, PORTS, PROJECT_ID } from "./addresses";
 
 export function connectEmulators(address: string, persistence: Persistence): Backend {

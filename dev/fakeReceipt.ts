@@ -1,5 +1,5 @@
-import { z } from "zod";
 import type { Receipt } from "@/core/api/billing";
+import { z } from "zod";
 
 export const FAKE_STORE = "fake";
 

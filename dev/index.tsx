@@ -1,9 +1,9 @@
 import "@expo/metro-runtime";
-import { registerRootComponent } from "expo";
-import { Platform } from "react-native";
 import { App } from "@/App";
 import type { Services } from "@/providers/services";
 import { createServerServices } from "@/services/server";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 import { connectEmulators } from "./connectEmulators";
 import { DevFrame } from "./controls/DevFrame";
 import type { DevHost } from "./hosts/host";

@@ -1,12 +1,12 @@
-import Point from "@mapbox/point-geometry";
-import Flatbush from "flatbush";
-import { GeomType, type Feature, type JsonObject } from "protomaps-leaflet";
 import { boundsOf } from "@/core/geo/bounds";
 import { partsOf } from "@/core/geo/shapes";
 import type { LngLat } from "@/core/geo/types";
 import type { Tile } from "@/core/pack/tiles";
 import type { BaseMap } from "@/scripts/pack/buildPack";
 import { toGrid } from "@/scripts/pack/tiles/grid";
+import Point from "@mapbox/point-geometry";
+import Flatbush from "flatbush";
+import { GeomType, type Feature, type JsonObject } from "protomaps-leaflet";
 import { sampleSources } from "./sampleMetro";
 
 /** A road just outside a tile still spills into it. */

@@ -1,7 +1,7 @@
 // npm run dev [-- --lan]: the whole product on this machine, with no account, key or network.
 import { parseArgs } from "node:util";
-import execa from "execa";
 import { ROOT } from "@/scripts/paths";
+import execa from "execa";
 import { LOOPBACK, PORTS } from "./addresses";
 import { seedLogins } from "./seed/logins";
 import { seedReports } from "./seed/reports";

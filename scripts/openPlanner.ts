@@ -1,5 +1,5 @@
-import type { Precinct } from "@/core/risk/types";
 import { publishedLevels } from "@/core/risk/levels";
+import type { Precinct } from "@/core/risk/types";
 import { createPlanner, type PlannerData } from "@/core/routing/planner";
 import type { Planner } from "@/core/routing/types";
 import { openMetroData } from "@/functions/platform/metroData";

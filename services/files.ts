@@ -72,8 +72,9 @@ async function download({ url, headers, signal, onProgress }: Download): Promise
 async function write(files: Map<string, Uint8Array>): Promise<void> {
   const root = Paths.document.uri;
   const folders = new Set([...files.keys()].map((path) => Paths.dirname(path)));
-  for (const folder of folders)
+  for (const folder of folders) {
     new Directory(root, folder).create({ intermediates: true, idempotent: true });
+  }
   for (const [path, bytes] of files) new File(root, path).write(bytes);
   // Those calls block, so touches and drawing get a turn before the next batch.
   await new Promise((resolve) => setTimeout(resolve));

@@ -64,9 +64,9 @@ export function createReportService(backend: Backend): ReportService {
       onSnapshot(doc(backend.collection("reports"), reportId), WITH_METADATA, {
         next(snapshot) {
           if (snapshot.exists()) onReport(toReport(snapshot));
-          else if (snapshot.metadata.fromCache)
+          else if (snapshot.metadata.fromCache) {
             onError(toRefusal(new Error("Firestore is offline.")));
-          else onReport(null);
+          } else onReport(null);
         },
         // The rules let nobody read a report that is no longer active.
         error: (error) =>
@@ -76,8 +76,9 @@ export function createReportService(backend: Backend): ReportService {
     photoAddress: backend.urlOf,
     async file(report, authorId) {
       await backend.auth.authStateReady();
-      if (backend.auth.currentUser?.uid !== authorId)
+      if (backend.auth.currentUser?.uid !== authorId) {
         throw new Refusal("signInNeeded", "Please sign in again.");
+      }
       return backend.call(fileReport, report);
     },
     vote: (reportId, vote) => backend.call(voteOnReport, { reportId, vote }),

@@ -48,8 +48,9 @@ async function basePlans(
     const plan = offers.find(({ productId, offerId }) => productId === id && !offerId);
     return plan ? [{ ...plan, id }] : [];
   });
-  if (plans.length === 0)
+  if (plans.length === 0) {
     throw new Refusal("notFound", "Premium isn't on sale in your store right now.");
+  }
   return plans;
 }
 

@@ -22,8 +22,9 @@ export function describeView(
   const age = isStale
     ? `Last seen ${Math.floor(ageMs / MINUTE_MS)} min ago`
     : `Live · updated ${Math.max(0, Math.floor(ageMs / SECOND_MS))} s ago`;
-  if (!trip)
+  if (!trip) {
     return { isStale, age, headline: "Sharing their location", detail: "No destination set" };
+  }
 
   const arrivalAt = receivedAt + trip.arrivalInMs;
   // With no news of the driver, a countdown would claim progress that nobody has seen.
@@ -37,8 +38,9 @@ function describeTrip(
   leftMs: number,
 ): Pick<Wording, "headline" | "detail"> {
   if (hasArrived) return { headline: `Arrived at ${clock}`, detail: destination.name };
-  if (leftMs <= 0)
+  if (leftMs <= 0) {
     return { headline: `Expected at ${clock}`, detail: `On the way to ${destination.name}` };
+  }
   return {
     headline: `Arriving at ${clock}`,
     detail: `${formatDuration(leftMs / SECOND_MS)} to ${destination.name}`,

@@ -8,7 +8,7 @@ import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { goBack, Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 import { useServices } from "@/providers/services";
 import { showToast } from "@/store/toastStore";
 

@@ -7,8 +7,8 @@ import { LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { DELETION_WORD } from "@/core/api/account";
-import { useAccount } from "@/hooks/useAccount";
-import { useDeleteAccount } from "@/hooks/useDeleteAccount";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useDeleteAccount } from "@/hooks/account/useDeleteAccount";
 
 const TITLE = "Delete account";
 

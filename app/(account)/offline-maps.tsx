@@ -6,8 +6,8 @@ import { LapsedBanner } from "@/components/premium/LapsedBanner";
 import { PremiumWall } from "@/components/premium/PremiumWall";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
-import { useAccount } from "@/hooks/useAccount";
-import { useOfflinePack } from "@/hooks/useOfflinePack";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useOfflinePack } from "@/hooks/offline/useOfflinePack";
 
 export default function OfflineMapsScreen(): ReactElement {
   const pack = useOfflinePack();

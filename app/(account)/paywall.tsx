@@ -4,8 +4,8 @@ import { SignedOutScreen } from "@/components/account/SignedOutScreen";
 import { Checkout } from "@/components/premium/Checkout";
 import { FeatureList } from "@/components/premium/FeatureList";
 import { Screen } from "@/components/ui/Screen";
-import { useAccount } from "@/hooks/useAccount";
-import { useGateExit } from "@/hooks/useGate";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGateExit } from "@/hooks/account/useGate";
 
 const TITLE = "Ompad Premium";
 

@@ -8,7 +8,7 @@ import { AlertsRow } from "@/components/alerts/AlertsRow";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 export default function SettingsScreen(): ReactElement {
   const { user } = useAccount();

@@ -7,9 +7,9 @@ import { PasswordStep } from "@/components/signIn/PasswordStep";
 import { LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { emailSchema } from "@/core/api/account";
-import { useAccount } from "@/hooks/useAccount";
-import { useCheckedField } from "@/hooks/useCheckedField";
-import { useGateExit } from "@/hooks/useGate";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useCheckedField } from "@/hooks/account/useCheckedField";
+import { useGateExit } from "@/hooks/account/useGate";
 
 type Step =
   | { name: "address"; hasForgotten: boolean }

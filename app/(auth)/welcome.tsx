@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { Slides } from "@/components/welcome/Slides";
-import { useGate } from "@/hooks/useGate";
+import { useGate } from "@/hooks/account/useGate";
 import { GUTTER } from "@/lib/theme";
 
 export default function WelcomeScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { SubscriptionRow } from "@/components/account/SubscriptionRow";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 export default function AccountScreen(): ReactElement {
   const { user } = useAccount();

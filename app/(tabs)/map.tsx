@@ -3,17 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { HomeMap } from "@/components/home/HomeMap";
 import { useHomeLayout } from "@/components/home/layout";
 import { MapButtons } from "@/components/home/MapButtons";
-import { MapCredits } from "@/components/home/MapCredits";
 import { SearchCard } from "@/components/home/SearchCard";
 import { TopSlot } from "@/components/home/TopSlot";
+import { MapCredits } from "@/components/map/MapCredits";
 import { ReportSheets } from "@/components/reports/ReportSheets";
 import { RiskKey } from "@/components/risk/RiskKey";
 import { RouteSheet } from "@/components/route/RouteSheet";
 import { StartBar } from "@/components/route/StartBar";
 import { TripCard } from "@/components/route/TripCard";
-import { useHomeCamera } from "@/hooks/useHomeCamera";
-import { useMapMessage } from "@/hooks/useMapMessage";
-import { useRouteOptions } from "@/hooks/useRouteOptions";
+import { useHomeCamera } from "@/hooks/map/useHomeCamera";
+import { useMapMessage } from "@/hooks/map/useMapMessage";
+import { useRouteOptions } from "@/hooks/route/useRouteOptions";
 import { GUTTER } from "@/lib/theme";
 
 export default function MapScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type BottomSheet from "@gorhom/bottom-sheet";
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { MapCredits } from "@/components/home/MapCredits";
+import { MapCredits } from "@/components/map/MapCredits";
 import { DockedSheet } from "@/components/ui/DockedSheet";
 import { useZonesLayout } from "@/components/zones/layout";
 import { TripBanner } from "@/components/zones/TripBanner";
@@ -12,12 +12,12 @@ import { ZonesMap } from "@/components/zones/ZonesMap";
 import { METRO } from "@/core/metro/metro";
 import { surroundingsOf } from "@/core/zones/geometry";
 import type { AvoidZone } from "@/core/zones/types";
-import { useAccount } from "@/hooks/useAccount";
-import { useOpenEditor } from "@/hooks/useEditorLink";
+import { useAccount } from "@/hooks/account/useAccount";
+import { usePlan } from "@/hooks/route/usePlan";
+import { useRouteRequest } from "@/hooks/route/useRouteRequest";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { usePlan } from "@/hooks/usePlan";
-import { useRouteRequest } from "@/hooks/useRouteRequest";
-import { useZonesCamera } from "@/hooks/useZonesCamera";
+import { useOpenEditor } from "@/hooks/zones/useEditorLink";
+import { useZonesCamera } from "@/hooks/zones/useZonesCamera";
 import { useZoneStore } from "@/store/zoneStore";
 
 export default function ZonesScreen(): ReactElement {

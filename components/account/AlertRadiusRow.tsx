@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Slider } from "@/components/ui/Slider";
 import { MAX_ALERT_RADIUS_KM, MIN_ALERT_RADIUS_KM } from "@/core/account/account";
-import { useSettings } from "@/hooks/useSettings";
+import { useSettings } from "@/hooks/account/useSettings";
 import { GUTTER } from "@/lib/theme";
 
 export function AlertRadiusRow(): ReactElement {

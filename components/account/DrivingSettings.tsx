@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { ToggleRow } from "@/components/ui/Toggle";
-import { useAccount } from "@/hooks/useAccount";
-import { useGate } from "@/hooks/useGate";
-import { useSettings } from "@/hooks/useSettings";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
+import { useSettings } from "@/hooks/account/useSettings";
 
 export function DrivingSettings(): ReactElement {
   const { settings, change } = useSettings();

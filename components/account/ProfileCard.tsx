@@ -5,9 +5,9 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
 import { useColors } from "@/hooks/useColors";
-import { useGate } from "@/hooks/useGate";
 import { GUTTER, RADIUS } from "@/lib/theme";
 
 export function ProfileCard(): ReactElement {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { useBeforeSignOut } from "@/hooks/useSignOut";
+import { useBeforeSignOut } from "@/hooks/account/useSignOut";
 import { renderScreen, settle } from "@/tests/support/renderScreen";
 import { SignOutSheet } from "./SignOutSheet";
 

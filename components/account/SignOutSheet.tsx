@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { goBack } from "@/components/ui/Screen";
-import { useSignOut } from "@/hooks/useSignOut";
+import { useSignOut } from "@/hooks/account/useSignOut";
 
 const ASKING = {
   title: "Sign out?",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { useGate } from "@/hooks/useGate";
+import { useGate } from "@/hooks/account/useGate";
 
 /** What a guest sees in place of a screen that is about an account. */
 export function SignedOutScreen({ title }: { title: string }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 import { Row } from "@/components/ui/Row";
-import { useAccount } from "@/hooks/useAccount";
-import { useGate } from "@/hooks/useGate";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
 import { formatDate } from "@/lib/format";
 import { useServices } from "@/providers/services";
 import { useAccountStore } from "@/store/accountStore";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Linking, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { ToggleRow } from "@/components/ui/Toggle";
-import { useAlertSwitch } from "@/hooks/useAlertSwitch";
+import { useAlertSwitch } from "@/hooks/alerts/useAlertSwitch";
 import { useAllowLocation } from "@/hooks/useAllowLocation";
 import type { Action } from "@/lib/message";
 import { usePositionStore } from "@/store/positionStore";

@@ -4,7 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { goBack, Screen } from "@/components/ui/Screen";
 import { isRefusal, messageFor } from "@/core/refusal";
-import { useCrimeImport, type CrimeImport, type ImportStep } from "@/hooks/useCrimeImport";
+import {
+  useCrimeImport,
+  type CrimeImport,
+  type ImportStep,
+} from "@/hooks/moderation/useCrimeImport";
 import { ImportIntro } from "./ImportIntro";
 import { PreviewDetails } from "./PreviewDetails";
 

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MapCredits } from "@/components/home/MapCredits";
+import { MapCredits } from "@/components/map/MapCredits";
 import { MetroMap } from "@/components/map/MetroMap";
 import { destinationPin } from "@/components/map/routeDrawing";
 import { useDriverPin } from "@/components/map/useDriverPin";
-import type { DriveCamera } from "@/hooks/useDriveCamera";
+import type { DriveCamera } from "@/hooks/drive/useDriveCamera";
 import type { ActiveDrive } from "@/store/driveStore";
 import { CarMarker } from "./CarMarker";
 import { FOOTER_OVERLAP } from "./DriveFooter";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/ui/Banner";
 import { distanceToM } from "@/core/guidance/outlook";
-import { useDriveMessage } from "@/hooks/useDriveMessage";
+import { useDriveMessage } from "@/hooks/drive/useDriveMessage";
 import type { ActiveDrive } from "@/store/driveStore";
 import { AheadNotices } from "./AheadNotices";
 import { DetourCard } from "./DetourCard";

@@ -9,8 +9,8 @@ import { useColors } from "@/hooks/useColors";
 import { formatDistance } from "@/lib/format";
 import { FLOATING_SHADOW, FONTS, RADIUS, withOpacity, type Tone } from "@/lib/theme";
 import type { ActiveDrive } from "@/store/driveStore";
-import { ManoeuvreArrow } from "./ManoeuvreArrow";
 import { countdown, GLANCE_TEXT } from "./glance";
+import { ManoeuvreArrow } from "./ManoeuvreArrow";
 
 export function ManoeuvreBanner({ drive, guidance, rerouteProblem }: ActiveDrive): ReactElement {
   const { onTone } = useColors();

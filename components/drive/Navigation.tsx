@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDriveCamera } from "@/hooks/useDriveCamera";
+import { useDriveCamera } from "@/hooks/drive/useDriveCamera";
 import { hasArrived, useDriveStore, type ActiveDrive } from "@/store/driveStore";
 import { ArrivalCard } from "./ArrivalCard";
 import { DriveControls } from "./DriveControls";

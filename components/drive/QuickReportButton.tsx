@@ -5,7 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import type { LngLat } from "@/core/geo/types";
 import { carPose } from "@/core/guidance/pose";
 import type { ReportType } from "@/core/reports/types";
-import { useQuickReport } from "@/hooks/useQuickReport";
+import { useQuickReport } from "@/hooks/reports/useQuickReport";
 import { activeDrive } from "@/store/driveStore";
 import { showToast } from "@/store/toastStore";
 

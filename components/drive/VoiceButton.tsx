@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/IconButton";
-import { useAccount } from "@/hooks/useAccount";
-import { useGate } from "@/hooks/useGate";
-import { useSettings } from "@/hooks/useSettings";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
+import { useSettings } from "@/hooks/account/useSettings";
 
 export function VoiceButton(): ReactElement {
   const { requirePremium } = useGate();

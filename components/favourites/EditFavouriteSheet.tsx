@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_FAVOURITE_NAME_LENGTH, type Favourite } from "@/core/places/favourites";
-import { useFavouriteActions } from "@/hooks/useFavouriteActions";
+import { useFavouriteActions } from "@/hooks/favourites/useFavouriteActions";
 import { useFavouriteStore } from "@/store/favouriteStore";
 
 interface Props {

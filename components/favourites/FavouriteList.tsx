@@ -10,9 +10,9 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Section } from "@/components/ui/Section";
 import { toPlace, type Favourite } from "@/core/places/favourites";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useRouteTo } from "@/hooks/route/useRouteTo";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useRouteTo } from "@/hooks/useRouteTo";
 import type { Action, Message } from "@/lib/message";
 import { GUTTER } from "@/lib/theme";
 import {
@@ -82,8 +82,9 @@ function NoFavourites(): ReactElement {
   const { membership } = useAccount();
   const isOnline = useIsOnline();
   if (membership !== "premium") return <PremiumWall feature="favourites" />;
-  if (!isOnline)
+  if (!isOnline) {
     return <EmptyState {...OFFLINE} detail="Your favourites will load once you're back online." />;
+  }
   if (!isLoaded) return <LoadingState label="Loading your favourites…" />;
   return (
     <EmptyState

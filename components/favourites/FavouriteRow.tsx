@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import type { Place } from "@/core/places/types";
-import { useFavouriteToggle } from "@/hooks/useFavouriteToggle";
+import { useFavouriteToggle } from "@/hooks/favourites/useFavouriteToggle";
 
 export function FavouriteRow({ place }: { place: Place }): ReactElement {
   const { isFavourite, toggle } = useFavouriteToggle(place);

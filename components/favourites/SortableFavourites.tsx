@@ -5,8 +5,8 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { MAX_TEXT_SCALE } from "@/components/ui/Text";
 import { toPlace, withMoved, type Favourite } from "@/core/places/favourites";
-import { useFavouriteActions } from "@/hooks/useFavouriteActions";
-import { useRouteTo } from "@/hooks/useRouteTo";
+import { useFavouriteActions } from "@/hooks/favourites/useFavouriteActions";
+import { useRouteTo } from "@/hooks/route/useRouteTo";
 import { TYPE } from "@/lib/theme";
 import { DraggableRow } from "./DraggableRow";
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { useAccount } from "@/hooks/useAccount";
-import { useDeleteTrips, type TripChoice } from "@/hooks/useDeleteTrips";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useDeleteTrips, type TripChoice } from "@/hooks/history/useDeleteTrips";
 
 interface Props {
   choice: TripChoice;

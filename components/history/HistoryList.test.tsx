@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { tripOf, TRIPS_A_PAGE } from "@/core/history/trip";
 import { Refusal } from "@/core/refusal";
 import { DAY_MS } from "@/core/time";
-import { useTripUpload } from "@/hooks/useTripUpload";
+import { useTripUpload } from "@/hooks/history/useTripUpload";
 import { clearUserStores } from "@/store/persisted";
 import { addUnsentTrip, useUnsentTripStore } from "@/store/unsentTripStore";
 import { signInAs } from "@/tests/support/accounts";

@@ -6,9 +6,9 @@ import { ErrorBanner } from "@/components/ui/Banner";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { messageFor } from "@/core/refusal";
-import { useAccount } from "@/hooks/useAccount";
-import { useHistory, type History } from "@/hooks/useHistory";
-import { useShowMap } from "@/hooks/useRouteTo";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useHistory, type History } from "@/hooks/history/useHistory";
+import { useShowMap } from "@/hooks/route/useRouteTo";
 import { GUTTER } from "@/lib/theme";
 import { DeleteTripsButton } from "./DeleteTripsButton";
 import { TripDay } from "./TripDay";
@@ -17,8 +17,9 @@ import { tripDays } from "./tripDays";
 /** The History half of the Saved tab. */
 export function HistoryList(): ReactElement {
   const { user, membership } = useAccount();
-  if (user && membership !== "free")
+  if (user && membership !== "free") {
     return <Trips userId={user.id} isLapsed={membership === "lapsed"} />;
+  }
   return (
     <View style={styles.content}>
       <PremiumWall feature="history" />

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { MapCredits } from "@/components/home/MapCredits";
+import { MapCredits } from "@/components/map/MapCredits";
 import { MetroMap } from "@/components/map/MetroMap";
 import {
   cameraShowing,
@@ -15,8 +15,8 @@ import { SheetHeader } from "@/components/ui/SheetHeader";
 import { Text } from "@/components/ui/Text";
 import { lineOf, type Trip } from "@/core/history/trip";
 import { positionOf } from "@/core/reports/filing";
+import { useRouteTo } from "@/hooks/route/useRouteTo";
 import { useColors } from "@/hooks/useColors";
-import { useRouteTo } from "@/hooks/useRouteTo";
 import { formatClock } from "@/lib/format";
 import { GUTTER, RADIUS } from "@/lib/theme";
 import { DeleteTripsButton } from "./DeleteTripsButton";

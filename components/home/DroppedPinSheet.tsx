@@ -6,9 +6,9 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import type { LngLat } from "@/core/geo/types";
-import { useAvoidArea } from "@/hooks/useAvoidArea";
-import { usePinPlace } from "@/hooks/usePinPlace";
-import { useStartReport } from "@/hooks/useStartReport";
+import { useStartReport } from "@/hooks/reports/useStartReport";
+import { usePinPlace } from "@/hooks/search/usePinPlace";
+import { useAvoidArea } from "@/hooks/zones/useAvoidArea";
 import { setTripEnds } from "@/store/tripStore";
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
-import { useStartReport } from "@/hooks/useStartReport";
+import { useStartReport } from "@/hooks/reports/useStartReport";
 import { GUTTER } from "@/lib/theme";
 import { LayersSheet } from "./LayersSheet";
 

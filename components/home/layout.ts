@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { RouteOptions } from "@/hooks/useRouteOptions";
+import type { RouteOptions } from "@/hooks/route/useRouteOptions";
 
 const TOP_GAP = 8;
 const SEARCH_CARD_HEIGHT = 52;
@@ -21,8 +21,9 @@ export function useHomeLayout(options: RouteOptions, hasBanner: boolean): HomeLa
   const safeArea = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const cardTop = safeArea.top + TOP_GAP;
-  if (options.status === "closed")
+  if (options.status === "closed") {
     return { cardTop, insets: { top: cardTop + SEARCH_CARD_HEIGHT, bottom: 0 } };
+  }
 
   const top = cardTop + TRIP_CARD_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
   const room = height - top - START_AND_TAB_BARS_HEIGHT - safeArea.bottom;

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState, type ReactElement } from "react";
 import { useReportPins } from "@/components/reports/useReportPins";
-import { useCameraDetour } from "@/hooks/useCameraDetour";
-import { useOfflineTiles } from "@/hooks/useOfflineTiles";
-import { useOwnZoneAreas } from "@/hooks/useOwnZoneAreas";
-import { useRiskAreas } from "@/hooks/useRiskAreas";
+import { useCameraDetour } from "@/hooks/map/useCameraDetour";
+import { useOfflineTiles } from "@/hooks/offline/useOfflineTiles";
+import { useRiskAreas } from "@/hooks/risk/useRiskAreas";
+import { useOwnZoneAreas } from "@/hooks/zones/useOwnZoneAreas";
 import type { MapCamera, MapProps, MapViewport } from "@/providers/map";
 import { useServices } from "@/providers/services";
 import { usePreferencesStore, type Preferences } from "@/store/preferencesStore";

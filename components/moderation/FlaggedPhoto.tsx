@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { LoadingState } from "@/components/ui/EmptyState";
-import { useFlaggedPhoto } from "@/hooks/useModerationQueue";
+import { useFlaggedPhoto } from "@/hooks/moderation/useModerationQueue";
 
 export function FlaggedPhoto({ reportId }: { reportId: string }): ReactElement {
   const { data: uri, error, refetch } = useFlaggedPhoto(reportId);

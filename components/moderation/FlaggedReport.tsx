@@ -3,7 +3,7 @@ import { ErrorBanner } from "@/components/ui/Banner";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { goBack, Screen } from "@/components/ui/Screen";
 import type { Report } from "@/core/reports/types";
-import { useModerationQueue } from "@/hooks/useModerationQueue";
+import { useModerationQueue } from "@/hooks/moderation/useModerationQueue";
 import { ReportReview } from "./ReportReview";
 
 export function FlaggedReport({ id }: { id: string }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { goBack, Screen } from "@/components/ui/Screen";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 /** For a screen opened by a link. The server checks the role again on every call. */
 export function ModeratorsOnly({ children }: { children: ReactElement }): ReactElement {

@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { messageFor } from "@/core/refusal";
 import type { Report } from "@/core/reports/types";
-import { useModerationQueue } from "@/hooks/useModerationQueue";
+import { useModerationQueue } from "@/hooks/moderation/useModerationQueue";
 import { formatAge } from "@/lib/format";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 

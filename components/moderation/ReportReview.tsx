@@ -13,7 +13,7 @@ import { SheetHeader } from "@/components/ui/SheetHeader";
 import type { Ruling } from "@/core/api/moderation";
 import type { Report } from "@/core/reports/types";
 import { MINUTE_MS } from "@/core/time";
-import { useRuling } from "@/hooks/useModerationQueue";
+import { useRuling } from "@/hooks/moderation/useModerationQueue";
 import { useNow } from "@/hooks/useNow";
 import { formatAge } from "@/lib/format";
 import { REPORT_LOOKS } from "@/lib/reportLooks";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
+import type { PackProgress } from "@/hooks/offline/useOfflinePack";
 import { useColors } from "@/hooks/useColors";
-import type { PackProgress } from "@/hooks/useOfflinePack";
 import { formatSize } from "@/lib/formatSize";
 import { RADIUS } from "@/lib/theme";
 

@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { METRO } from "@/core/metro/metro";
 import { PACK_FORMAT, sizeOf } from "@/core/pack/manifest";
-import type { OfflinePack } from "@/hooks/useOfflinePack";
+import type { OfflinePack } from "@/hooks/offline/useOfflinePack";
 import { formatSize } from "@/lib/formatSize";
 import { DownloadProgress } from "./DownloadProgress";
 

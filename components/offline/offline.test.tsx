@@ -6,7 +6,7 @@ import { MetroMap } from "@/components/map/MetroMap";
 import { Banner } from "@/components/ui/Banner";
 import { METRO } from "@/core/metro/metro";
 import { HOUR_MS } from "@/core/time";
-import { useConnectionMessage } from "@/hooks/useConnectionMessage";
+import { useConnectionMessage } from "@/hooks/offline/useConnectionMessage";
 import { formatDate } from "@/lib/format";
 import { downloadPack } from "@/services/offline/downloadPack";
 import { setOnline } from "@/store/connectionStore";

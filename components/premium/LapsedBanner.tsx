@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/Banner";
-import { useAccount } from "@/hooks/useAccount";
-import { useGate } from "@/hooks/useGate";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
 
 /** Draws nothing unless premium has lapsed. */
 export function LapsedBanner({ detail }: { detail: string }): ReactElement | null {

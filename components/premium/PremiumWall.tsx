@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useAccount } from "@/hooks/useAccount";
-import { useGate } from "@/hooks/useGate";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGate } from "@/hooks/account/useGate";
 import { PREMIUM_FEATURES, type PremiumFeature } from "@/lib/premiumFeatures";
 
 /** Stands in for a premium feature. Its one action leads through sign-in and the paywall. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
+import type { PurchaseControl, PurchaseOutcome } from "@/hooks/account/usePurchase";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import type { PurchaseControl, PurchaseOutcome } from "@/hooks/usePurchase";
 import type { Message } from "@/lib/message";
 
 const OFFLINE: Message = {

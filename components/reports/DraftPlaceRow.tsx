@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import type { LngLat } from "@/core/geo/types";
-import { usePinPlace } from "@/hooks/usePinPlace";
+import { usePinPlace } from "@/hooks/search/usePinPlace";
 import type { ReportDraft } from "@/store/reportSheetStore";
 
 function pickOnMap(): void {

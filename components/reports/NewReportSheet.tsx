@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ReportType } from "@/core/reports/types";
-import { useSendReport } from "@/hooks/useSendReport";
+import { useSendReport } from "@/hooks/reports/useSendReport";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 import { changeDraft, closeReportSheets, type ReportDraft } from "@/store/reportSheetStore";
 import { DraftPlaceRow } from "./DraftPlaceRow";

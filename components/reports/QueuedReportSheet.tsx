@@ -65,7 +65,7 @@ export function QueuedReportSheet({ reportId }: { reportId: string }): ReactElem
 }
 
 function QueueStatus({ report: { id, problem } }: { report: QueuedReport }): ReactElement {
-  if (!problem)
+  if (!problem) {
     return (
       <Banner
         icon="cloud-upload"
@@ -74,6 +74,7 @@ function QueueStatus({ report: { id, problem } }: { report: QueuedReport }): Rea
         detail={FILING_WORDS.queued.detail}
       />
     );
+  }
   const retry = { label: "Retry", onPress: (): void => setQueueProblem(id, null) };
   return (
     <Banner

@@ -6,9 +6,9 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Report, ReportType } from "@/core/reports/types";
 import { SECOND_MS } from "@/core/time";
+import { useReport } from "@/hooks/reports/useReport";
+import { useReportVote } from "@/hooks/reports/useReportVote";
 import { useNow } from "@/hooks/useNow";
-import { useReport } from "@/hooks/useReport";
-import { useReportVote } from "@/hooks/useReportVote";
 import { formatAge } from "@/lib/format";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 import { DeleteReportSheet } from "./DeleteReportSheet";
@@ -35,12 +35,14 @@ export function ReportDetail({ reportId, type, pinned, onClose }: Props): ReactE
   const [task, setTask] = useState<"edit" | "delete" | null>(null);
   const report = watched.status === "live" ? watched.report : undefined;
 
-  if (task === "delete")
+  if (task === "delete") {
     return (
       <DeleteReportSheet reportId={reportId} onDeleted={onClose} onCancel={() => setTask(null)} />
     );
-  if (task === "edit" && report)
+  }
+  if (task === "edit" && report) {
     return <EditNoteSheet report={report} onClose={() => setTask(null)} />;
+  }
   return (
     <Sheet
       title={REPORT_LOOKS[type].label}

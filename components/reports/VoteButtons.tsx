@@ -4,7 +4,7 @@ import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import type { Vote } from "@/core/reports/types";
-import type { Voting } from "@/hooks/useReportVote";
+import type { Voting } from "@/hooks/reports/useReportVote";
 
 const OWN_VOTE_WORDS: Record<Vote, string> = {
   still: "You said it's still there",

@@ -5,7 +5,7 @@ import { MetroMap } from "@/components/map/MetroMap";
 import { boundsAround } from "@/core/geo/bounds";
 import { Refusal } from "@/core/refusal";
 import { MINUTE_MS } from "@/core/time";
-import { useReportCacheSync } from "@/hooks/useReportCacheSync";
+import { useReportCacheSync } from "@/hooks/reports/useReportCacheSync";
 import { clearUserStores } from "@/store/persisted";
 import { clearReportCache, useReportCacheStore } from "@/store/reportCacheStore";
 import { closeReportSheets, startDraft } from "@/store/reportSheetStore";

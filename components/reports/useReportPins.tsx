@@ -6,7 +6,7 @@ import type { Bounds } from "@/core/geo/types";
 import { clusterReports, frameFor, type Cluster, type PinFrame } from "@/core/reports/clusters";
 import { positionOf } from "@/core/reports/filing";
 import type { Report } from "@/core/reports/types";
-import { useReportsIn } from "@/hooks/useReportsIn";
+import { useReportsIn } from "@/hooks/reports/useReportsIn";
 import { REPORT_LOOKS } from "@/lib/reportLooks";
 import type { MapPin, MapViewport } from "@/providers/map";
 import { useReportQueueStore, type QueuedReport } from "@/store/reportQueueStore";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { DockedSheet } from "@/components/ui/DockedSheet";
 import { LoadingState } from "@/components/ui/EmptyState";
-import type { PlannedRoutes, RouteOptions } from "@/hooks/useRouteOptions";
+import type { PlannedRoutes, RouteOptions } from "@/hooks/route/useRouteOptions";
 import { FreewaySwitch } from "./FreewaySwitch";
 import { RouteCard } from "./RouteCard";
 import { OriginNeeded, RouteFailure } from "./RouteProblem";

@@ -2,8 +2,8 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { MAX_TEXT_SCALE } from "@/components/ui/Text";
+import { YOUR_LOCATION, type TripDraft, type TripField } from "@/hooks/search/useTripDraft";
 import { useColors } from "@/hooks/useColors";
-import { YOUR_LOCATION, type TripDraft, type TripField } from "@/hooks/useTripDraft";
 import { FONTS } from "@/lib/theme";
 import { QUERY_INPUT } from "./queryInput";
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { goBack } from "@/components/ui/Screen";
+import type { TripDraft } from "@/hooks/search/useTripDraft";
 import { useColors } from "@/hooks/useColors";
-import type { TripDraft } from "@/hooks/useTripDraft";
 import { GUTTER } from "@/lib/theme";
 import { EndField } from "./EndField";
 

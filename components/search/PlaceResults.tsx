@@ -4,7 +4,7 @@ import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { Button } from "@/components/ui/Button";
 import { Section } from "@/components/ui/Section";
 import type { Place } from "@/core/places/types";
-import { usePlaceSearch } from "@/hooks/usePlaceSearch";
+import { usePlaceSearch } from "@/hooks/search/usePlaceSearch";
 import type { IconName } from "@/lib/message";
 import { PLACE_ICONS } from "@/lib/placeIcons";
 import { GUTTER, type Tone } from "@/lib/theme";

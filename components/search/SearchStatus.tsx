@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { METRO } from "@/core/metro/metro";
+import type { PlaceSearch } from "@/hooks/search/usePlaceSearch";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import type { PlaceSearch } from "@/hooks/usePlaceSearch";
 
 interface Props {
   query: string;

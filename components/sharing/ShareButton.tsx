@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { IconButton } from "@/components/ui/IconButton";
-import { useGate } from "@/hooks/useGate";
+import { useGate } from "@/hooks/account/useGate";
 import { useShareStore } from "@/store/shareStore";
 import { ShareSheet } from "./ShareSheet";
 

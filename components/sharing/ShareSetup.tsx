@@ -6,8 +6,8 @@ import { ChoiceCard } from "@/components/ui/ChoiceCard";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { SHARE_DURATIONS, type ShareDuration } from "@/core/sharing/rules";
+import { useStartShare } from "@/hooks/sharing/useShareActions";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useStartShare } from "@/hooks/useShareActions";
 
 const LABELS: Record<ShareDuration, string> = {
   "30min": "30 minutes",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { IconTile } from "@/components/ui/IconTile";
 import { Sheet } from "@/components/ui/Sheet";
-import { stopSharing } from "@/hooks/useShareActions";
+import { stopSharing } from "@/hooks/sharing/useShareActions";
 import { useShareStore } from "@/store/shareStore";
 import { ShareSetup } from "./ShareSetup";
 import { ShareStatus } from "./ShareStatus";

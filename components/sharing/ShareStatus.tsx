@@ -5,9 +5,9 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { SEND_EVERY_MS } from "@/core/sharing/rules";
+import { useAllowBackground, useSendLink } from "@/hooks/sharing/useShareActions";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
-import { useAllowBackground, useSendLink } from "@/hooks/useShareActions";
 import { formatAge, formatClock } from "@/lib/format";
 import type { ActiveShare } from "@/store/shareStore";
 

@@ -4,7 +4,7 @@ import { travel } from "@/core/geo/measure";
 import { METRO } from "@/core/metro/metro";
 import { Refusal } from "@/core/refusal";
 import { MINUTE_MS, SECOND_MS } from "@/core/time";
-import { useShareSync } from "@/hooks/useShareSync";
+import { useShareSync } from "@/hooks/sharing/useShareSync";
 import { setOnline } from "@/store/connectionStore";
 import { closeDrive, openDrive } from "@/store/driveStore";
 import { usePositionStore } from "@/store/positionStore";

@@ -1,16 +1,16 @@
-import { useAccountSync } from "@/hooks/useAccountSync";
-import { useAlertSync } from "@/hooks/useAlertSync";
+import { useAccountSync } from "@/hooks/account/useAccountSync";
+import { useAlertSync } from "@/hooks/alerts/useAlertSync";
+import { useGuidance } from "@/hooks/drive/useGuidance";
+import { useFavouriteSync } from "@/hooks/favourites/useFavouriteSync";
+import { useTripUpload } from "@/hooks/history/useTripUpload";
+import { useMetroSync } from "@/hooks/map/useMetroSync";
+import { useOfflineSync } from "@/hooks/offline/useOfflineSync";
+import { useReportQueueSync } from "@/hooks/reports/useReportQueueSync";
+import { useRiskZoneSync } from "@/hooks/risk/useRiskZoneSync";
+import { useShareSync } from "@/hooks/sharing/useShareSync";
 import { useConnectionWatch } from "@/hooks/useConnectionWatch";
-import { useFavouriteSync } from "@/hooks/useFavouriteSync";
-import { useGuidance } from "@/hooks/useGuidance";
-import { useMetroSync } from "@/hooks/useMetroSync";
-import { useOfflineSync } from "@/hooks/useOfflineSync";
 import { usePositionWatch } from "@/hooks/usePositionWatch";
-import { useReportQueueSync } from "@/hooks/useReportQueueSync";
-import { useRiskZoneSync } from "@/hooks/useRiskZoneSync";
-import { useShareSync } from "@/hooks/useShareSync";
-import { useTripUpload } from "@/hooks/useTripUpload";
-import { useZoneSync } from "@/hooks/useZoneSync";
+import { useZoneSync } from "@/hooks/zones/useZoneSync";
 
 /** Keeps the stores in step with the outside world, whichever screen is open. */
 export function BackgroundWork(): null {

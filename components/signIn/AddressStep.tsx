@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import type { CheckedField } from "@/hooks/useCheckedField";
+import type { CheckedField } from "@/hooks/account/useCheckedField";
 import { useServices } from "@/providers/services";
 import { EmailField } from "./EmailField";
 import { FormHeading } from "./FormHeading";

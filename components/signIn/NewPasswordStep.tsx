@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { MIN_PASSWORD_LENGTH, newPasswordSchema } from "@/core/api/account";
-import { useCheckedField } from "@/hooks/useCheckedField";
+import { useCheckedField } from "@/hooks/account/useCheckedField";
 import { useServices } from "@/providers/services";
 import { FormHeading } from "./FormHeading";
 import { LaterStep } from "./LaterStep";

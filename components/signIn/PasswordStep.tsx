@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { z } from "zod";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { useCheckedField, type CheckedField } from "@/hooks/useCheckedField";
+import { useCheckedField, type CheckedField } from "@/hooks/account/useCheckedField";
 import { useServices } from "@/providers/services";
 import { EmailField } from "./EmailField";
 import { FormHeading } from "./FormHeading";

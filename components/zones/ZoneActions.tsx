@@ -4,8 +4,8 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { AvoidZone } from "@/core/zones/types";
-import { useOpenEditor } from "@/hooks/useEditorLink";
-import { useZoneActions } from "@/hooks/useZoneActions";
+import { useOpenEditor } from "@/hooks/zones/useEditorLink";
+import { useZoneActions } from "@/hooks/zones/useZoneActions";
 import { GUTTER } from "@/lib/theme";
 import { NameSheet } from "./NameSheet";
 

@@ -6,7 +6,7 @@ import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { messageFor } from "@/core/refusal";
 import type { AvoidZone } from "@/core/zones/types";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { retryZoneSync, useZoneStore, useZoneSyncStore } from "@/store/zoneStore";
 import { ZoneRow } from "./ZoneRow";

@@ -5,7 +5,7 @@ import { ToggleRow } from "@/components/ui/Toggle";
 import type { AvoidZone } from "@/core/zones/types";
 import { describeSize } from "@/core/zones/wording";
 import { useColors } from "@/hooks/useColors";
-import { useZoneActions } from "@/hooks/useZoneActions";
+import { useZoneActions } from "@/hooks/zones/useZoneActions";
 import { useTripStore } from "@/store/tripStore";
 import { ZoneThumbnail } from "./ZoneThumbnail";
 

@@ -5,9 +5,9 @@ import { useDriverPin } from "@/components/map/useDriverPin";
 import type { LngLat } from "@/core/geo/types";
 import { zoneAt } from "@/core/zones/geometry";
 import type { AvoidZone } from "@/core/zones/types";
-import { useAvoidArea } from "@/hooks/useAvoidArea";
 import { useColors } from "@/hooks/useColors";
-import { zoneArea } from "@/hooks/useOwnZoneAreas";
+import { useAvoidArea } from "@/hooks/zones/useAvoidArea";
+import { zoneArea } from "@/hooks/zones/useOwnZoneAreas";
 import type { MapProps } from "@/providers/map";
 import { useZoneStore } from "@/store/zoneStore";
 

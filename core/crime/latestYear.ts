@@ -24,8 +24,9 @@ export function findLatestYear(periods: Period[], thisMonth: Month): LatestYear 
     if (!earlier) break;
     parts.unshift(earlier);
   }
-  if (parts[0].first !== year.first)
+  if (parts[0].first !== year.first) {
     throw notAYear({ first: parts[0].first, last: year.last }, year);
+  }
   return { year, parts };
 }
 

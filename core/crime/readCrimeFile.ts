@@ -34,8 +34,9 @@ export function readCrimeFile(csv: string, now: number): CrimeFile {
   const totalOf = (name: string): number => sum(crimesByPart.map((crimes) => crimes[name]));
   // Publishers fill in zeros for the years before a station opened.
   const empty = PRECINCT_NAMES.filter((name) => totalOf(name) === 0);
-  if (empty.length > 0)
+  if (empty.length > 0) {
     throw wouldLookSafe(year, `Every figure for ${listOf(empty, MOST_NAMED)} is 0`);
+  }
 
   const crimes = Object.fromEntries(PRECINCT_NAMES.map((name) => [name, totalOf(name)]));
   return {
@@ -69,8 +70,9 @@ function wouldLookSafe(year: Period, problem: string): Refusal {
 function leftOut({ periods, unreadHeadings }: Sheet, thisMonth: Month): string[] {
   const running = periods.filter(({ last }) => last >= thisMonth).map(describePeriod);
   const cautions: string[] = [];
-  if (running.length > 0)
+  if (running.length > 0) {
     cautions.push(`Left out as not yet over: ${listOf(running, MOST_NAMED)}.`);
+  }
   if (unreadHeadings.length > 0) {
     cautions.push(
       `Left out as naming no period: ${listOf(unreadHeadings.map(quote), MOST_NAMED)}.`,

@@ -3,8 +3,8 @@ import { distanceM } from "../geo/measure";
 import type { LngLat } from "../geo/types";
 import type { Place } from "../places/types";
 import type { Route, SafetyLabel } from "../routing/types";
-import { carPose } from "./pose";
 import type { Guidance } from "./guidance";
+import { carPose } from "./pose";
 
 /** All that is needed to resume a drive or to save it as a trip. */
 export interface Drive {

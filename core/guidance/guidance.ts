@@ -90,8 +90,9 @@ function phaseOf(guidance: Guidance, fixOffM: number): Phase {
   if (isAtEnd(guidance)) return { kind: "arrived" };
   const { phase, offM, approachM, motion } = guidance;
   const isInDoubt = Math.max(offM + 2 * motion.errorM, fixOffM) - approachM > OFF_ROUTE_M;
-  if (phase.kind !== "straying")
+  if (phase.kind !== "straying") {
     return isInDoubt ? { kind: "straying", sinceMs: motion.timeMs } : phase;
+  }
   if (!isInDoubt && offM - approachM <= BACK_ON_ROUTE_M) return { kind: "onRoute" };
   const isTimeUp = motion.timeMs - phase.sinceMs >= OFF_ROUTE_AFTER_MS;
   return isTimeUp && isPastLimit(guidance) ? { kind: "offRoute" } : phase;
@@ -106,8 +107,9 @@ function isAtEnd({ route: { steps }, track, alongM, offM, motion }: Guidance): b
 
 function lookForRoute(guidance: Guidance): Guidance {
   const { track, alongM, motion, destination } = guidance;
-  if (distanceM(motion.at, destination) <= AT_DESTINATION_M)
+  if (distanceM(motion.at, destination) <= AT_DESTINATION_M) {
     return { ...guidance, phase: { kind: "arrived" } };
+  }
   const match = join(track, alongM, motion);
   if (match) return { ...guidance, ...match, approachM: 0, phase: { kind: "onRoute" } };
   return { ...guidance, offM: distanceM(motion.at, pointAt(track, alongM)) };

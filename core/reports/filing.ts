@@ -17,8 +17,9 @@ export function positionOf({ lng, lat }: Pick<Report, "lng" | "lat">): LngLat {
 }
 
 export function checkPlace(report: NewReport, coverage: Area): void {
-  if (!isCovered(coverage, positionOf(report)))
+  if (!isCovered(coverage, positionOf(report))) {
     throw new Refusal("outsideCoverage", COVERAGE_MESSAGE);
+  }
 }
 
 /** The report as it is first stored. Its life runs from when it was made, not from when it arrived. */

@@ -20,8 +20,9 @@ export function plainJpeg(file: Uint8Array): Uint8Array {
   if (frames.length !== 1 || !kept.some(([, marker]) => marker === SCAN)) throw notAJpeg();
 
   const [height, width] = [uint16At(frames[0], 5), uint16At(frames[0], 7)];
-  if (Math.max(height, width) > MOST_PIXELS_A_SIDE)
+  if (Math.max(height, width) > MOST_PIXELS_A_SIDE) {
     throw new Refusal("invalid", "That photo is too large.");
+  }
   return Uint8Array.from(
     [PREFIX, START].concat(...kept.map((segment) => [...segment]), PREFIX, END),
   );

@@ -15,8 +15,9 @@ export function restoreReport(report: Report, now: number): Report {
 }
 
 function checkIsWaiting(report: Report): void {
-  if (report.status !== "hidden")
+  if (report.status !== "hidden") {
     throw new Refusal("notFound", "This report has already been dealt with.");
+  }
 }
 
 /** Leaves an empty shell, from which routing learns that the report is gone. */

@@ -11,8 +11,9 @@ export function steeringReports(
   earlier: readonly RoadReport[],
 ): readonly RoadReport[] {
   const live = reports.filter((report) => isLive(report, now));
-  if (live.length === earlier.length && live.every(({ id }, i) => id === earlier[i].id))
+  if (live.length === earlier.length && live.every(({ id }, i) => id === earlier[i].id)) {
     return earlier;
+  }
 
   const kept = new Map(earlier.map((report) => [report.id, report]));
   return live.map(({ id, type, lat, lng }) => kept.get(id) ?? { id, type, lat, lng });

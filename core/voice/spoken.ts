@@ -22,8 +22,9 @@ export function spokenDistance(metres: number): string {
 function numberName(number: number): string {
   if (number < 10) return UNITS[number];
   if (number < 20) return TEENS[number - 10];
-  if (number < 100)
+  if (number < 100) {
     return TENS[Math.floor(number / 10)] + (number % 10 > 0 ? `-${UNITS[number % 10]}` : "");
+  }
   const [hundreds, rest] = [UNITS[Math.floor(number / 100)], number % 100];
   if (rest === 0) return `${hundreds} hundred`;
   return `${hundreds} ${rest < 10 ? "oh " : ""}${numberName(rest)}`;

@@ -1,5 +1,5 @@
-import { getDocumentAsync } from "expo-document-picker";
 import type { CsvPicker } from "@/services/csvPicker";
+import { getDocumentAsync } from "expo-document-picker";
 
 export const browserCsvPicker: CsvPicker = {
   async pick() {

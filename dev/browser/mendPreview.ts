@@ -19,8 +19,9 @@ console.warn = (...parts: unknown[]) => {
 type SchemeListener = Parameters<typeof Appearance.addChangeListener>[0];
 const schemeListeners = new Set<SchemeListener>();
 window.matchMedia("(prefers-color-scheme: dark)").addEventListener("change", ({ matches }) => {
-  for (const listener of [...schemeListeners])
+  for (const listener of [...schemeListeners]) {
     listener({ colorScheme: matches ? "dark" : "light" });
+  }
 });
 Object.assign(Appearance, {
   addChangeListener(listener: SchemeListener) {

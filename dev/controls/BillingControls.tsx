@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Segmented } from "@/components/ui/Segmented";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 import { showError, showToast } from "@/store/toastStore";
+import type { ReactElement } from "react";
 import { STORE_ANSWERS, type FakeBilling } from "../standIns/billing";
 
 export function BillingControls({ billing }: { billing: FakeBilling }): ReactElement {

@@ -1,5 +1,3 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -7,6 +5,8 @@ import { ToggleRow } from "@/components/ui/Toggle";
 import { Touchable } from "@/components/ui/Touchable";
 import { useColors } from "@/hooks/useColors";
 import { FLOATING_SHADOW, GUTTER } from "@/lib/theme";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import type { StandIns } from "../standIns";
 import { BillingControls } from "./BillingControls";
 import { LocationControls } from "./LocationControls";

@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Segmented } from "@/components/ui/Segmented";
 import { ToggleRow } from "@/components/ui/Toggle";
 import type { LngLat } from "@/core/geo/types";
+import type { ReactElement } from "react";
 import { RONDEBOSCH, useSimulation, type SimulatedLocation } from "../standIns/location";
 
 const WORCESTER: LngLat = [19.4485, -33.6465];

@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { SECOND_MS } from "@/core/time";
 import { listOf } from "@/core/wording";
 import { useNow } from "@/hooks/useNow";
+import { useEffect, useState, type ReactElement } from "react";
 import { readInbox, type Mail } from "../inbox";
 import { DRIVER_KINDS, loginOf } from "../testLogins";
 

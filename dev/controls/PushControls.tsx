@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { ToggleRow } from "@/components/ui/Toggle";
 import type { Alert } from "@/core/alerts/alert";
+import type { ReactElement } from "react";
 import { SAMPLE_INCIDENT_ID } from "../seed/sampleReports";
 import type { FakePush } from "../standIns/push";
 

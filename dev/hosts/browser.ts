@@ -1,6 +1,6 @@
 import "../browser/mendPreview";
-import { browserLocalPersistence } from "firebase/auth";
 import { phonePhotos } from "@/services/photos";
+import { browserLocalPersistence } from "firebase/auth";
 import { browserConnection } from "../browser/connection";
 import { browserCsvPicker } from "../browser/csvPicker";
 import { browserFiles } from "../browser/files";

@@ -1,5 +1,5 @@
-import type { Persistence } from "firebase/auth";
 import type { BuiltInServices } from "@/phoneServices";
+import type { Persistence } from "firebase/auth";
 
 /** What differs between running the dev app on a phone and in a browser. */
 export interface DevHost {

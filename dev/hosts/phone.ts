@@ -1,5 +1,5 @@
-import Constants from "expo-constants";
 import { builtInServices, sessionPersistence } from "@/phoneServices";
+import Constants from "expo-constants";
 import type { DevHost } from "./host";
 
 export const host: DevHost = {

@@ -1,5 +1,5 @@
-import type { Polygon } from "geojson";
 import type { MetroSources } from "@/scripts/data/buildMetro";
+import type { Polygon } from "geojson";
 
 // Each outline is a list of "lng,lat" corners.
 

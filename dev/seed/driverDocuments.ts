@@ -1,8 +1,8 @@
-import type { Firestore } from "firebase-admin/firestore";
 import { DEFAULT_SETTINGS, type Profile, type Role } from "@/core/account/account";
 import type { Entitlement } from "@/core/account/entitlement";
 import { toDocument } from "@/core/documents";
 import { DAY_MS } from "@/core/time";
+import type { Firestore } from "firebase-admin/firestore";
 import type { DriverKind } from "../testLogins";
 
 /** Writes what signing up, and for some kinds subscribing, would have written. */

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { FieldValue } from "firebase-admin/firestore";
 import { toDocument } from "@/core/documents";
 import type { LngLat } from "@/core/geo/types";
 import { cellsAt } from "@/core/reports/cells";
 import { createReport, positionOf } from "@/core/reports/filing";
 import type { Report, ReportType } from "@/core/reports/types";
+import { FieldValue } from "firebase-admin/firestore";
 import { adminFirestore } from "../admin";
 
 export type ReportSketch = Partial<Report> & { type: ReportType; at: LngLat };

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { openAsBlob } from "node:fs";
 import { createServer, type IncomingMessage } from "node:http";
-import { FileSource, PMTiles } from "pmtiles";
 import { findBasemap } from "@/scripts/data/sources";
 import { FLAVORS } from "@/scripts/pack/flavors";
+import { FileSource, PMTiles } from "pmtiles";
 import { PORTS } from "../addresses";
 import { sampleStyle, streetStyle } from "./baseMapStyles";
 

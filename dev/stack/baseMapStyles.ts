@@ -1,3 +1,4 @@
+import { FONTS } from "@/lib/theme";
 import { layers, type Flavor } from "@protomaps/basemaps";
 import type { Feature, Geometry } from "geojson";
 import type {
@@ -5,7 +6,6 @@ import type {
   LayerSpecification,
   StyleSpecification,
 } from "maplibre-gl";
-import { FONTS } from "@/lib/theme";
 import { sampleSources } from "../sampleMetro";
 
 // With no glyph server named, MapLibre draws labels in a font that the page has loaded.

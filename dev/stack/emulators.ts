@@ -1,11 +1,11 @@
 import { copyFileSync, mkdirSync, watchFile, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
-import { context } from "esbuild";
-import execa from "execa";
 import { BUILD_FOLDER, METRO_FOLDER, PACK_FOLDER, ROOT } from "@/scripts/paths";
 import { buildViewer } from "@/scripts/release/buildViewer";
 import { prepareCodebase } from "@/scripts/release/functionsBundle";
+import { context } from "esbuild";
+import execa from "execa";
 import { PORTS, PROJECT_ID } from "../addresses";
 import { onExit, stopOnExit } from "./program";
 
@@ -78,8 +78,9 @@ function waitUntilReady(output: NodeJS.ReadableStream): Promise<void> {
         if (!isReady) startUp.push(line);
         else if (/^(>|⚠)/.test(line) && !line.includes('"severity":"DEBUG"')) console.log(line);
 
-        if (line.includes("Failed to load function definition"))
+        if (line.includes("Failed to load function definition")) {
           reject(new Error(startUp.join("\n")));
+        }
         isReady ||= line.includes("All emulators ready");
         if (isReady) resolve();
       })

@@ -1,6 +1,6 @@
 import { constants, setPriority } from "node:os";
-import execa from "execa";
 import { ROOT } from "@/scripts/paths";
+import execa from "execa";
 import { stopOnExit } from "./program";
 
 /** Builds the pack with whatever time the servers leave over. Until then the app says it isn't ready. */

@@ -1,5 +1,5 @@
-import type { ExecaChildProcess } from "execa";
 import { exitWithReason } from "@/scripts/data/exitWithReason";
+import type { ExecaChildProcess } from "execa";
 
 export type Stop = () => unknown;
 

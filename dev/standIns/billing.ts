@@ -1,12 +1,12 @@
-import { addMonths } from "date-fns";
-import { randomUUID } from "expo-crypto";
-import type { StoreApi, UseBoundStore } from "zustand";
 import { PLANS, type Product, type ProductId } from "@/core/account/plans";
 import { submitReceipt, type Receipt } from "@/core/api/billing";
 import { Refusal } from "@/core/refusal";
 import type { Backend } from "@/services/backend";
 import type { Billing } from "@/services/billing";
 import { createPersistedStore } from "@/store/persisted";
+import { addMonths } from "date-fns";
+import { randomUUID } from "expo-crypto";
+import type { StoreApi, UseBoundStore } from "zustand";
 import { fakeReceipt, type FakePurchase } from "../fakeReceipt";
 
 export const STORE_ANSWERS = ["Grant", "Refuse", "Cancel", "Defer"] as const;

@@ -1,7 +1,7 @@
-import { disableNetwork, enableNetwork, type Firestore } from "firebase/firestore";
-import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { toRefusal, type Backend } from "@/services/backend";
 import type { ConnectionService } from "@/services/connection";
+import { disableNetwork, enableNetwork, type Firestore } from "firebase/firestore";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 export interface SwitchableConnection extends ConnectionService {
   useStatus: UseBoundStore<StoreApi<{ isConnected: boolean; isCut: boolean }>>;

@@ -63,8 +63,9 @@ export function createSimulatedLocation(): SimulatedLocation {
   const reportParked = (afterMs = 1): void => report({ speedMps: 0, headingDeg: null }, afterMs);
 
   function driveOneSecond(speedKmh: number): void {
-    if (!journey || speedKmh === 0 || journey.alongM >= journey.track.lengthM)
+    if (!journey || speedKmh === 0 || journey.alongM >= journey.track.lengthM) {
       return reportParked(SECOND_MS);
+    }
     const speedMps = speedKmh / 3.6;
     journey.alongM += speedMps;
     useSimulation.setState({ at: pointAt(journey.track, journey.alongM) });
@@ -109,8 +110,9 @@ export function createSimulatedLocation(): SimulatedLocation {
     followRoute: () => steer(pathToEnd),
     missTurn: () => steer(pathMissingTurn),
     skip(seconds) {
-      for (let second = 0; second < seconds; second++)
+      for (let second = 0; second < seconds; second++) {
         driveOneSecond(useSimulation.getState().speedKmh || TOWN_KMH);
+      }
     },
   };
 }

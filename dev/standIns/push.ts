@@ -1,11 +1,11 @@
-import { randomUUID } from "expo-crypto";
-import { initializeApp } from "firebase/app";
-import { collection, connectFirestoreEmulator, getFirestore, onSnapshot } from "firebase/firestore";
-import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { alertSchema, type Alert } from "@/core/alerts/alert";
 import type { Device } from "@/core/api/alerts";
 import { once } from "@/core/once";
 import type { Push } from "@/services/push";
+import { randomUUID } from "expo-crypto";
+import { initializeApp } from "firebase/app";
+import { collection, connectFirestoreEmulator, getFirestore, onSnapshot } from "firebase/firestore";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { PORTS, PROJECT_ID } from "../addresses";
 
 export interface FakePush extends Push {

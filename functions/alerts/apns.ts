@@ -48,8 +48,9 @@ function createTokenSource({ teamId, keyId, privateKey }: ApnsSettings): () => P
 
   let current: { token: Promise<string>; renewAt: number } | undefined;
   return () => {
-    if (!current || current.renewAt <= Date.now())
+    if (!current || current.renewAt <= Date.now()) {
       current = { token: sign(), renewAt: Date.now() + TOKEN_LIFETIME_MS };
+    }
     return current.token;
   };
 }
@@ -87,7 +88,8 @@ async function post(
 
 function toDelivery({ status, body }: Reply): Delivery {
   if (status === 200) return "sent";
-  if (status === 410 || (status === 400 && JSON.parse(body).reason === "BadDeviceToken"))
+  if (status === 410 || (status === 400 && JSON.parse(body).reason === "BadDeviceToken")) {
     return "dead";
+  }
   throw new Error(`APNs answered ${status}: ${body}`);
 }

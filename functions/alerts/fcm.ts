@@ -35,8 +35,9 @@ export function createFcmSender({ origin, projectId, accessToken }: FcmSettings)
     });
     const body = await reply.text();
     if (reply.ok) return "sent";
-    if ([400, 404].includes(reply.status) && JSON.parse(body).error.details?.some(blamesToken))
+    if ([400, 404].includes(reply.status) && JSON.parse(body).error.details?.some(blamesToken)) {
       return "dead";
+    }
     throw new Error(`FCM answered ${reply.status}: ${body}`);
   };
 }

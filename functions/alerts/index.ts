@@ -49,8 +49,9 @@ export function alertFunctions({ senders, secrets }: AlertSetup): FunctionSet {
         timeoutSeconds: 120,
       },
       async ({ params, time }) => {
-        if (Date.now() - Date.parse(time) < RETRY_FOR_MS)
+        if (Date.now() - Date.parse(time) < RETRY_FOR_MS) {
           await sendAlerts(params.reportId, senders);
+        }
       },
     ),
   };

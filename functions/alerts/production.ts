@@ -2,9 +2,9 @@ import { defineBoolean, defineSecret, defineString, projectID } from "firebase-f
 import { GoogleAuth } from "google-auth-library";
 import { APP_ID } from "@/core/appId";
 import { once } from "@/core/once";
-import type { AlertSetup } from ".";
 import { createApnsSender } from "./apns";
 import { createFcmSender } from "./fcm";
+import type { AlertSetup } from ".";
 
 const apnsKey = defineSecret("APNS_PRIVATE_KEY");
 const apnsKeyId = defineString("APNS_KEY_ID", { description: "The id of the APNs signing key" });

@@ -61,8 +61,9 @@ async function sendOnce(
 ): Promise<void> {
   const devices = await readDevices(userId);
   const record = collection("sentAlerts").doc(`${report.id}_${userId}`);
-  if (devices.length === 0 || !(await claim(record, { userId, expiresAt: latestExpiry(report) })))
+  if (devices.length === 0 || !(await claim(record, { userId, expiresAt: latestExpiry(report) }))) {
     return;
+  }
 
   let hasArrived = false;
   const results = await Promise.allSettled(

@@ -1,9 +1,9 @@
 import { defineBoolean } from "firebase-functions/params";
 import { GoogleAuth } from "google-auth-library";
 import { APP_ID } from "@/core/appId";
-import type { BillingSetup } from ".";
 import { createAppleVerifier } from "./appleVerifier";
 import { createGoogleVerifier } from "./googleVerifier";
+import type { BillingSetup } from ".";
 
 const ACCEPT_TEST_PURCHASES = defineBoolean("ACCEPT_TEST_PURCHASES", { default: false });
 

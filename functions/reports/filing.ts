@@ -64,8 +64,9 @@ async function readEarlierFiling(
   if (authorship.get("authorId") === authorId) {
     return { outcome: authorship.get("outcome"), reportId: authorship.get("reportId") };
   }
-  if (authorship.exists || report.exists)
+  if (authorship.exists || report.exists) {
     throw new Refusal("invalid", "That report's id is already in use.");
+  }
   return null;
 }
 

@@ -36,10 +36,12 @@ export async function downloadPack(services: PackServices): Promise<void> {
 
 async function offeredManifest({ pack }: PackServices): Promise<PackManifest> {
   const manifest = await pack.describe();
-  if (!manifest)
+  if (!manifest) {
     throw new Refusal("notFound", "The offline map isn't ready yet. Please try again later.");
-  if (manifest.format !== PACK_FORMAT)
+  }
+  if (manifest.format !== PACK_FORMAT) {
     throw new Refusal("invalid", "Update Ompad to get the latest offline map.");
+  }
   return manifest;
 }
 

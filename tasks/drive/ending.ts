@@ -12,8 +12,9 @@ export function recordDrive(): void {
   const saved = useSavedDriveStore.getState().drive;
   if (!saved) return;
   const { user, membership } = currentAccount();
-  if (user && membership === "premium")
+  if (user && membership === "premium") {
     addUnsentTrip(tripOf(activeDrive()?.drive ?? saved, user.id));
+  }
   forgetSavedDrive();
 }
 

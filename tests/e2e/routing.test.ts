@@ -1,14 +1,14 @@
+import { centreOf, boundsOf } from "@/core/geo/bounds";
+import { distanceM } from "@/core/geo/measure";
+import { shapeContains } from "@/core/geo/shapes";
 import { HOUR_MS } from "@/core/time";
+import { openMetroData } from "@/functions/platform/metroData";
+import { METRO_FOLDER } from "@/scripts/paths";
 import { button, expect, test } from "./support/app";
 import { drawn, longPressMap, panTo } from "./support/map";
 import { capture } from "./support/screenshots";
 import { pickPlace } from "./support/search";
 import { chosenLine, planTrip, routeCards, searchFor } from "./support/trip";
-import { centreOf, boundsOf } from "@/core/geo/bounds";
-import { distanceM } from "@/core/geo/measure";
-import { shapeContains } from "@/core/geo/shapes";
-import { openMetroData } from "@/functions/platform/metroData";
-import { METRO_FOLDER } from "@/scripts/paths";
 
 const ATHLONE_STADIUM = [18.5173, -33.9619];
 const CITY_CENTRE = [18.4241, -33.9249];

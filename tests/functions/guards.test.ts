@@ -1,11 +1,11 @@
 import { readdirSync } from "node:fs";
-import { callerOf, driver, metro } from "../support/functions";
 import { devAccount } from "@/dev/functions/account";
 import { devAlerts } from "@/dev/functions/alerts";
 import { devBilling } from "@/dev/functions/billing";
 import { createFunctions } from "@/functions/createFunctions";
 import { packFunctions } from "@/functions/pack/packFunctions";
 import { PACK_FOLDER } from "@/scripts/paths";
+import { callerOf, driver, metro } from "../support/functions";
 
 const OVERSIZED_TEXT = "a".repeat(30_000_000);
 

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
-import { LOOPBACK, PORTS } from "@/dev/addresses";
 import { DAY_MS } from "@/core/time";
+import { LOOPBACK, PORTS } from "@/dev/addresses";
 
 export const OWNERS = ["free owner", "premium owner", "lapsed owner"];
 export const EVERYONE = ["guest", "other user", ...OWNERS, "moderator"];

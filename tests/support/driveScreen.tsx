@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 import DriveScreen from "@/app/drive";
-import { useGuidance } from "@/hooks/useGuidance";
+import { useGuidance } from "@/hooks/drive/useGuidance";
 import { closeDrive, openDrive } from "@/store/driveStore";
 import { clearUserStores } from "@/store/persisted";
 import { setFix, usePositionStore } from "@/store/positionStore";

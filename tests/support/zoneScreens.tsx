@@ -3,7 +3,7 @@ import { Polygon } from "react-native-maps";
 import ZonesScreen from "@/app/(tabs)/zones";
 import ZoneScreen from "@/app/zone";
 import { toLatLng } from "@/components/map/phone/coordinates";
-import { useZoneSync } from "@/hooks/useZoneSync";
+import { useZoneSync } from "@/hooks/zones/useZoneSync";
 import { setOnline } from "@/store/connectionStore";
 import { hideToast } from "@/store/toastStore";
 import { closeTrip, setTripEnds } from "@/store/tripStore";

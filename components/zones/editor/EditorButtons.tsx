@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { boundsOf } from "@/core/geo/bounds";
 import { ringOf, surroundingsOf } from "@/core/zones/geometry";
-import type { DetourPreview } from "@/hooks/useDetour";
-import type { EditorCamera } from "@/hooks/useEditorCamera";
-import type { ZoneEditing } from "@/hooks/useZoneEditor";
+import type { DetourPreview } from "@/hooks/zones/useDetour";
+import type { EditorCamera } from "@/hooks/zones/useEditorCamera";
+import type { ZoneEditing } from "@/hooks/zones/useZoneEditor";
 import { GUTTER } from "@/lib/theme";
 
 interface Props {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { goBack } from "@/components/ui/Screen";
 import { Segmented } from "@/components/ui/Segmented";
-import type { ZoneEditing } from "@/hooks/useZoneEditor";
+import type { ZoneEditing } from "@/hooks/zones/useZoneEditor";
 
 const KINDS = ["Circle", "Polygon"] as const;
 

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { MapCredits } from "@/components/home/MapCredits";
+import { MapCredits } from "@/components/map/MapCredits";
 import { MetroMap } from "@/components/map/MetroMap";
 import type { LngLat } from "@/core/geo/types";
 import { handlesOf, midpointsOf } from "@/core/zones/handles";
 import { projectionOf } from "@/core/zones/projection";
-import type { DetourPreview } from "@/hooks/useDetour";
-import type { EditorCamera } from "@/hooks/useEditorCamera";
-import type { ZoneEditing } from "@/hooks/useZoneEditor";
+import type { DetourPreview } from "@/hooks/zones/useDetour";
+import type { EditorCamera } from "@/hooks/zones/useEditorCamera";
+import type { ZoneEditing } from "@/hooks/zones/useZoneEditor";
 import { EditorButtons } from "./EditorButtons";
 import { HandleTargets } from "./HandleTargets";
 import { useEditorAreas, useEditorLines, useEditorPins } from "./useEditorLayers";

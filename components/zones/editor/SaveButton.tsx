@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { unusedName } from "@/core/zones/wording";
-import type { ZoneSaving } from "@/hooks/useZoneSave";
+import type { ZoneSaving } from "@/hooks/zones/useZoneSave";
 import { useZoneStore } from "@/store/zoneStore";
 import { NameSheet } from "../NameSheet";
 

@@ -6,8 +6,8 @@ import { Text } from "@/components/ui/Text";
 import { RADIUS_STEP_M } from "@/core/zones/drawing";
 import { MAX_RADIUS_M, MIN_RADIUS_M } from "@/core/zones/schemas";
 import { describeRadius } from "@/core/zones/wording";
-import type { EditorCamera } from "@/hooks/useEditorCamera";
-import type { ZoneEditing } from "@/hooks/useZoneEditor";
+import type { EditorCamera } from "@/hooks/zones/useEditorCamera";
+import type { ZoneEditing } from "@/hooks/zones/useZoneEditor";
 
 interface Props {
   editing: ZoneEditing;

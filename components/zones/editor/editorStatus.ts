@@ -3,7 +3,7 @@ import type { Drawing } from "@/core/zones/drawing";
 import type { Editor } from "@/core/zones/editor";
 import type { ShapeProblem } from "@/core/zones/problems";
 import { TOO_MANY_CORNERS } from "@/core/zones/schemas";
-import type { DetourPreview } from "@/hooks/useDetour";
+import type { DetourPreview } from "@/hooks/zones/useDetour";
 import type { Message } from "@/lib/message";
 
 const LOOKS = {
@@ -35,8 +35,9 @@ export function editorStatus({
   isZoneOff,
   outcome,
 }: Situation): Message {
-  if (!isOnline)
+  if (!isOnline) {
     return say("offline", "No connection. Keep this open, and save once you're back online.");
+  }
   if (saveError) return say("problem", `Not saved. ${messageFor(saveError)}`);
   if (editor.wasCornerRefused) return say("problem", TOO_MANY_CORNERS);
   if (problem) return say(problem.kind === "tooFewCorners" ? "hint" : "problem", problem.message);

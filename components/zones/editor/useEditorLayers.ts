@@ -4,9 +4,9 @@ import { shapeOf } from "@/core/zones/drawing";
 import { handlesOf, type Handle } from "@/core/zones/handles";
 import { MIN_CORNERS } from "@/core/zones/schemas";
 import { useColors } from "@/hooks/useColors";
-import type { DetourPreview } from "@/hooks/useDetour";
-import { useOwnZoneAreas, zoneArea } from "@/hooks/useOwnZoneAreas";
-import type { ZoneEditing } from "@/hooks/useZoneEditor";
+import type { DetourPreview } from "@/hooks/zones/useDetour";
+import { useOwnZoneAreas, zoneArea } from "@/hooks/zones/useOwnZoneAreas";
+import type { ZoneEditing } from "@/hooks/zones/useZoneEditor";
 import type { MapArea, MapLine, MapPin } from "@/providers/map";
 import { crossingPin, handlePin } from "./handlePins";
 

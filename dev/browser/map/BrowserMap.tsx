@@ -1,14 +1,14 @@
 import "maplibre-gl/dist/maplibre-gl.css";
+import { useLatest } from "@/hooks/useLatest";
+import { driverZIndex, NO_INSETS, type MapProps } from "@/providers/map";
 import type { Map as LibreMap } from "maplibre-gl";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { driverZIndex, NO_INSETS, type MapProps } from "@/providers/map";
 import { BrowserPin } from "./BrowserPin";
 import { createMap, moveCamera } from "./createMap";
 import { forwardEvents } from "./events";
 import { drawAreas, drawLines } from "./overlays";
 import { useOfflineLayer } from "./useOfflineLayer";
-import { useLatest } from "@/hooks/useLatest";
 
 /** The preview's map. It has no traffic layer, which only the phone platforms provide. */
 export function BrowserMap(props: MapProps): ReactElement {

@@ -1,7 +1,7 @@
+import type { MapPin } from "@/providers/map";
 import { Marker, type Map as LibreMap } from "maplibre-gl";
 import { useEffect, useState, type ReactElement } from "react";
 import { createPortal } from "react-dom";
-import type { MapPin } from "@/providers/map";
 
 interface Props {
   map: LibreMap;

@@ -1,5 +1,5 @@
-import { Map as LibreMap } from "maplibre-gl";
 import { FIT_MARGIN, FOLLOW_GLIDE_MS, type MapCamera } from "@/providers/map";
+import { Map as LibreMap } from "maplibre-gl";
 import { PORTS } from "../../addresses";
 import { addOverlayLayers } from "./overlays";
 

@@ -1,5 +1,5 @@
-import type { Map as LibreMap, MapMouseEvent, MapTouchEvent } from "maplibre-gl";
 import { NO_INSETS, type MapProps, type MapViewport } from "@/providers/map";
+import type { Map as LibreMap, MapMouseEvent, MapTouchEvent } from "maplibre-gl";
 
 const LONG_PRESS_MS = 500;
 
@@ -38,8 +38,9 @@ function viewportOf(map: LibreMap, { insets = NO_INSETS }: MapProps): MapViewpor
   const height = clientHeight - insets.top - insets.bottom;
   const [west, north] = map.unproject([0, insets.top]).toArray();
   const [east, south] = map.unproject([width, insets.top + height]).toArray();
-  if (map.getBearing() === 0 && map.getPitch() === 0)
+  if (map.getBearing() === 0 && map.getPitch() === 0) {
     return { bounds: [west, south, east, north], width, height };
+  }
 
   const [southWest, northEast] = map.getBounds().toArray();
   return { bounds: [...southWest, ...northEast], width, height };

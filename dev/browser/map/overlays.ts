@@ -1,6 +1,6 @@
+import type { MapArea, MapLine } from "@/providers/map";
 import type { Feature } from "geojson";
 import type { GeoJSONSource, Map as LibreMap } from "maplibre-gl";
-import type { MapArea, MapLine } from "@/providers/map";
 
 export const LOWEST_OVERLAY = "area-fills";
 

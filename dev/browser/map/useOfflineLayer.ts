@@ -1,8 +1,8 @@
-import { addProtocol, type Map as LibreMap } from "maplibre-gl";
-import { useEffect } from "react";
 import { TILE_POINTS, tileName } from "@/core/pack/tiles";
 import type { OfflineTiles } from "@/providers/map";
 import { tilePicture } from "@/viewer/tilePicture";
+import { addProtocol, type Map as LibreMap } from "maplibre-gl";
+import { useEffect } from "react";
 import { findFile } from "../files";
 import { LOWEST_OVERLAY } from "./overlays";
 

@@ -41,8 +41,9 @@ export async function extractBasemap(
   async function readWaitingTiles(): Promise<void> {
     for (let tile = waiting.pop(); tile; tile = waiting.pop()) {
       const { z, x, y } = tile;
-      if (waiting.length % REPORT_EVERY_TILES === 0)
+      if (waiting.length % REPORT_EVERY_TILES === 0) {
         report(`${total - waiting.length} of ${total} tiles`);
+      }
       const data = await read(z, x, y);
       if (data) tiles.push({ id: zxyToTileId(z, x, y), bytes: gzipSync(new Uint8Array(data)) });
     }

@@ -1,9 +1,0 @@
-import type { LngLat } from "@/core/geo/types";
-import { startDraft } from "@/store/reportSheetStore";
-import { useGate } from "./useGate";
-
-/** Opens the Report sheet through the sign-in gate, at a point or at the current position. */
-export function useStartReport(): (at?: LngLat) => void {
-  const { requireSignIn } = useGate();
-  return (at) => requireSignIn(() => startDraft(at));
-}
