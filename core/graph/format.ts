@@ -7,7 +7,7 @@ import type { PackedArrays } from "../packedArrays";
  */
 export const GRAPH_FORMAT = {
   name: "road graph",
-  version: 3,
+  version: 4,
   arrays: {
     /** Longitude and latitude by turns, in millionths of a degree. */
     nodePoints: Int32Array,

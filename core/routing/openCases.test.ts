@@ -82,6 +82,14 @@ describe("closures", () => {
     expect(roadsOn(topRoute({ ways }, [2010, 0], [4000, 0], { reports }))).toEqual(["Main Road"]);
   });
 
+  test("a closure that is left behind is no hazard on the route", () => {
+    expect(topRoute({ ways }, [2010, 0], [4000, 0], { reports })).toMatchObject({
+      label: "Clear",
+      hazards: [],
+      avoids: { hazards: 0 },
+    });
+  });
+
   test("an end just short of a closure never passes it", () => {
     expect(roadsOn(topRoute({ ways }, [1990, 0], [4000, 0], { reports }))).toContain("North Loop");
   });

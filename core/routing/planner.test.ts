@@ -1,9 +1,9 @@
-import { distancesAlongM } from "@/core/geo/measure";
 import {
   box,
   circle,
   loop,
   mainRoadAndLoop,
+  onMainRoad,
   path,
   planAcross,
   plannerFor,
@@ -16,7 +16,6 @@ import {
 
 const ways = mainRoadAndLoop();
 const ACROSS = tripInput([0, 0], [4000, 0]);
-const onMainRoad = (level) => [{ name: "Midtown", level, shape: box([1500, -100], [2500, 100]) }];
 const labelsOf = ({ routes }) => routes.map(({ label }) => label);
 
 describe("the two passes", () => {
@@ -146,49 +145,6 @@ describe("cost and choice", () => {
       ways: [way("Main Road", path("0,0 1800,0 1820,0 2000,260 2180,0 2200,0 4000,0")), ratRun],
     };
     expect(planAcross(town).routes[0].distanceM).toBeGreaterThan(4100);
-  });
-});
-
-describe("what a route says of itself", () => {
-  test("it names what it avoids and the time that costs", () => {
-    const [safer, quicker] = planAcross({ ways, precincts: onMainRoad(2) }).routes;
-    expect(safer.avoids).toMatchObject({
-      precincts: ["Midtown"],
-      extraS: safer.durationS - quicker.durationS,
-    });
-  });
-
-  test("it says where it crosses each zone", () => {
-    expect(planAcross({ ways: [ways[0]], precincts: onMainRoad(2) }).routes[0].crossings).toEqual([
-      {
-        stationArea: "Midtown",
-        level: 2,
-        fromM: expect.closeTo(1500, 0),
-        toM: expect.closeTo(2500, 0),
-      },
-    ]);
-  });
-
-  test("its distance is measured on its line", () => {
-    const [{ line, distanceM }] = planAcross({ ways, precincts: onMainRoad(3) }).routes;
-    expect(distanceM).toBe(distancesAlongM(line).at(-1));
-  });
-
-  test("a toll road gets a notice", () => {
-    const town = { ways: [way("Cliff Drive", path("0,0 4000,0"), { toll: "yes" })] };
-    expect(planAcross(town).routes[0].notices).toEqual([
-      { kind: "toll", text: "Cliff Drive is a toll road." },
-    ]);
-  });
-
-  test("a detour that adds streets in zones says so", () => {
-    const precincts = [
-      ...onMainRoad(3),
-      { name: "Uptown", level: 1, shape: box([1000, 500], [3200, 700]) },
-    ];
-    expect(planAcross({ ways, precincts }).routes[0].notices).toEqual([
-      { kind: "moreStreets", text: "1.2 km more on streets in risk zones than the quickest way." },
-    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { turnDeg } from "../geo/measure";
+import { distanceM, turnDeg } from "../geo/measure";
 import type { LngLat } from "../geo/types";
 import { spotsNear, type RoadSpot } from "../graph/nearby";
 import { isDrivable, isFreeway, type RoadGraph } from "../graph/roadGraph";
@@ -85,7 +85,11 @@ function bestSpots(
     });
     const bestM = scoresM.reduce((least, scoreM) => Math.min(least, scoreM), Infinity);
     const isSettled = radiusM === MAX_SNAP_M ? bestM < Infinity : bestM <= radiusM;
-    if (isSettled) return spots.filter((_, i) => scoresM[i] <= bestM + TIE_M);
+    if (!isSettled) continue;
+    const { at } = spots[scoresM.indexOf(bestM)];
+    return spots.filter(
+      (spot, i) => scoresM[i] <= bestM + TIE_M && distanceM(spot.at, at) <= TIE_M,
+    );
   }
   throw new Refusal(
     "noRoute",

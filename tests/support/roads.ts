@@ -114,6 +114,11 @@ export function loop(name: string, northM: number, tags: Tags = {}) {
   return way(name, path(`500,0 500,${northM} 3500,${northM} 3500,0`), tags);
 }
 
+/** Midtown, a precinct over the middle kilometre of Main Road. */
+export function onMainRoad(level: RiskLevel) {
+  return [{ name: "Midtown", level, shape: box([1500, -100], [2500, 100]) }];
+}
+
 /** The plan from the west end of Main Road to its east end. */
 export function planAcross(town: Town, extra: Partial<PlanInput> = {}) {
   return plannerFor(town).plan(tripInput([0, 0], [4000, 0], extra));

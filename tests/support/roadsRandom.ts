@@ -7,7 +7,7 @@ const BLOCK_M = 700;
 const exactly = <Value>(length: number, item: fc.Arbitrary<Value>) =>
   fc.array(item, { minLength: length, maxLength: length });
 
-export const anySpot = fc.noBias(fc.tuple(fc.nat(BLOCKS * BLOCK_M), fc.nat(BLOCKS * BLOCK_M)));
+const anySpot = fc.noBias(fc.tuple(fc.nat(BLOCKS * BLOCK_M), fc.nat(BLOCKS * BLOCK_M)));
 
 const anyRadiusM = fc.noBias(fc.integer({ min: 100, max: 1100 }));
 

@@ -3,6 +3,7 @@ import { stretchOf } from "../../graph/roadGraph";
 import type { RoadReport } from "../../reports/types";
 import type { RiskLevel } from "../../risk/types";
 import type { Leg } from "../leg";
+import { passesClosure } from "../obstacles/closures";
 import type { Trip } from "../trip";
 import type { RouteHazard, Span, Stretch, ZoneCrossing } from "../types";
 import type { Course } from "./course";
@@ -39,15 +40,18 @@ export function stretchesAlong({ graph, times }: Trip, course: Course): Stretch[
 }
 
 /** Each report that the course passes, at the place where it comes nearest. */
-export function hazardsAlong({ reports }: Trip, course: Course): RouteHazard[] {
+export function hazardsAlong(trip: Trip, course: Course): RouteHazard[] {
+  const { reports } = trip;
   const nearest = new Map<RoadReport, { awayM: number; alongM: number }>();
   course.legs.forEach((leg, i) => {
     if (!reports.touches(leg.arc)) return;
     for (const { item } of reports.along(leg)) {
       if (item.kind === "nearIncident") continue;
+      if (item.kind === "closure" && !passesClosure(trip, item.report, leg)) continue;
       const approach = approachOnLeg(course, i, item.report);
-      if (approach.awayM < (nearest.get(item.report)?.awayM ?? Infinity))
+      if (approach.awayM < (nearest.get(item.report)?.awayM ?? Infinity)) {
         nearest.set(item.report, approach);
+      }
     }
   });
   return [...nearest]

@@ -17,11 +17,8 @@ export function describeRoutes(
   isFallback: boolean,
 ): Route[] {
   const plainPrecincts = precinctsOn(trip, plain.legs);
-  const plainHazardIds = trip.reports
-    .crossedBy(plain.legs)
-    .filter(({ kind }) => kind !== "nearIncident")
-    .map(({ report }) => report.id);
-
+  const meetsReports = trip.reports.crossedBy(plain.legs).length > 0;
+  const plainHazards = meetsReports ? hazardsAlong(trip, traceCourse(trip.graph, plain)) : [];
   const mainRoads = mainRoadsOf(
     trip.graph,
     candidates.map(({ legs }) => legs),
@@ -32,7 +29,8 @@ export function describeRoutes(
     const course = traceCourse(trip.graph, candidate);
     const crossings = zoneCrossings(trip, course);
     const hazards = hazardsAlong(trip, course);
-    const hazardIds = plainHazardIds
+    const hazardIds = plainHazards
+      .map(({ id }) => id)
       .filter((id) => !hazards.some((hazard) => hazard.id === id))
       .sort();
     return {

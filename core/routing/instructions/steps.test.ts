@@ -100,6 +100,15 @@ describe("on a freeway", () => {
     ramp("6000,0 6500,100", { destination: "Athlone" }),
   ];
 
+  test("a road that becomes a ramp is told where it merges", () => {
+    const feeder = [
+      way("Feeder", path("8000,0 8000,-300 0,-300 0,-100 500,-100"), { oneway: "yes" }),
+      ramp("500,-100 1000,0"),
+      ways[0],
+    ];
+    expect(turnsOn(feeder, [0, -100], [8000, -50])[0]).toBe("Merge onto the N2");
+  });
+
   test("ramps are called with their signposts, and exits that are passed are not", () => {
     expect(turnsOn(ways, [100, 100], [7000, 100])).toEqual([
       "Take the ramp on the right onto the N2 towards Somerset West and Strand",

@@ -17,7 +17,9 @@ export function stepsAlong(graph: RoadGraph, course: Course, startsBackwards: bo
   movesAlong(graph, course).forEach((move, i, moves) => {
     const target = targetOf(graph, course, move, moves[i + 1]?.first ?? legs.length);
     const isSameRoad = target.road === road;
-    if (move.merges && (isSameRoad || !target.road)) return;
+    if (move.manoeuvre === "straight" && (isSameRoad || !target.road)) return;
+    // An exit that leads back to the same road goes by its signpost alone.
+    if (isSameRoad && move.manoeuvre.startsWith("ramp")) target.road = "";
     road = target.road;
     const step: Step = {
       manoeuvre: move.manoeuvre,

@@ -1,5 +1,5 @@
 import type { Trip } from "../trip";
-import { LANDMARKS, TABLE_LAMBDAS } from "./landmarks";
+import { firstCostOf, LANDMARKS, TABLE_LAMBDAS } from "./landmarks";
 import { NONE, type LinkTable } from "./linkTable";
 
 // Stored costs were cut to whole seconds.
@@ -54,12 +54,11 @@ export class TableBound {
     table: number,
   ) {
     this.links = links;
-    const size = landmarkCosts.length / TABLE_LAMBDAS.length;
     this.arcHead = graph.arcHead;
     this.table = table;
-    this.costs = landmarkCosts.subarray(table * size, (table + 1) * size);
+    this.costs = landmarkCosts;
     for (let i = 0; i < LANDMARKS; i++) {
-      const costs = destination.nodes.map((node) => this.costs[node * LANDMARKS + i]);
+      const costs = destination.nodes.map((node) => landmarkCosts[firstCostOf(node, table) + i]);
       this.least.push(Math.min(...costs) - ROUNDING_S);
       this.most.push(Math.max(...costs) + ROUNDING_S);
     }
@@ -74,9 +73,10 @@ export class TableBound {
 
   private fromNode(node: number): number {
     const { costs, least, most } = this;
+    const first = firstCostOf(node, this.table);
     let bound = 0;
     for (let i = 0; i < LANDMARKS; i++) {
-      const cost = costs[node * LANDMARKS + i];
+      const cost = costs[first + i];
       if (least[i] - cost > bound) bound = least[i] - cost;
       if (cost - most[i] > bound) bound = cost - most[i];
     }

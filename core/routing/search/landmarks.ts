@@ -15,7 +15,12 @@ export interface Landmarks {
 
 export const MAX_COST_S = 0xffff;
 
-/** The cost between each landmark and each node in whole seconds: by table, node, then landmark. */
+/** A node's tables lie side by side, since a trip's searches meet the same nodes. */
+export function firstCostOf(node: number, table: number): number {
+  return (node * TABLE_LAMBDAS.length + table) * LANDMARKS;
+}
+
+/** The cost between each landmark and each node, in whole seconds. */
 export function measureLandmarks(graph: RoadGraph, levels: number[]): Uint16Array {
   const nodeCount = graph.nodeCell.length;
   const stored = new Uint16Array(TABLE_LAMBDAS.length * nodeCount * LANDMARKS);
@@ -23,7 +28,7 @@ export function measureLandmarks(graph: RoadGraph, levels: number[]): Uint16Arra
     const arcCosts = costsEitherWay(graph, levels, lambda);
     graph.landmarkNodes[table].forEach((landmark, i) => {
       cheapestTree(graph, landmark, arcCosts).costs.forEach((costS, node) => {
-        stored[(table * nodeCount + node) * LANDMARKS + i] = Math.min(MAX_COST_S, costS);
+        stored[firstCostOf(node, table) + i] = Math.min(MAX_COST_S, costS);
       });
     });
   });

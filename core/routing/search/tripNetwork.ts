@@ -1,3 +1,4 @@
+import { hasFlag, isFreeway } from "../../graph/roadGraph";
 import { penaltyFactor, priceOf, type Rules, type ZoneRates } from "../costs/rules";
 import { turnEffortS } from "../costs/tallies";
 import { lengthOf, type Leg } from "../leg";
@@ -11,12 +12,13 @@ export const ORIGIN = 1;
 
 // A moving driver is turned round on the spot only when the road ahead leads nowhere.
 const BACKWARD_START_S = 3600;
+// Keeps an alternative from hopping off a used freeway and straight back on.
+const NEW_RAMP_S = 60;
 
 /** The roads as one trip sees them. It grows as searches explore it, and they all share it. */
 export class TripNetwork {
   readonly links: LinkTable;
   private readonly trip: Trip;
-
   private readonly bans: TurnBans;
   private readonly walker: LinkWalker;
   /** The links that end at the destination are made first, so they are those up to this one. */
@@ -29,7 +31,6 @@ export class TripNetwork {
   constructor(trip: Trip, scope: Scope, bans: TurnBans, links: LinkTable) {
     this.links = links;
     this.trip = trip;
-
     this.bans = bans;
     this.walker = new LinkWalker(trip, scope, bans, links);
 
@@ -79,12 +80,10 @@ export class TripNetwork {
   /** In seconds. Infinity is a ban. */
   priceOf(link: number, rules: Rules): number {
     const { links } = this;
-    let price = priceOf(links, link, rules);
-    if (rules.usedRoads?.arcs.has(links.firstArc[link]))
-      price += rules.usedRoads.surcharge * links.effortS[link];
-    return rules.zoneRates === null || price === Infinity
-      ? price
-      : price + this.priceOfZones(link, rules.zoneRates) * penaltyFactor(rules);
+    const price =
+      priceOf(links, link, rules) + (rules.usedRoads ? this.surcharge(link, rules.usedRoads) : 0);
+    if (rules.zoneRates === null || price === Infinity) return price;
+    return price + this.priceOfZones(link, rules.zoneRates) * penaltyFactor(rules);
   }
 
   /** What any way that has yet to reach the destination's edge will pay along it. */
@@ -119,6 +118,13 @@ export class TripNetwork {
     return link;
   }
 
+  private surcharge(link: number, { arcs, surcharge }: NonNullable<Rules["usedRoads"]>): number {
+    const { graph } = this.trip;
+    const arc = this.links.firstArc[link];
+    if (arcs.has(arc)) return surcharge * this.links.effortS[link];
+    return isFreeway(graph, arc) && hasFlag(graph, arc, "ramp") ? surcharge * NEW_RAMP_S : 0;
+  }
+
   private priceOfZones(link: number, rates: ZoneRates): number {
     const { links } = this;
     if (rates !== this.pricedRates) links.zonesS.fill(NONE, 0, links.linkCount);
@@ -132,8 +138,9 @@ export class TripNetwork {
     if (!zones.isInRange(firstArc[link] ^ 1, lastArc[link], lengthM[link])) return 0;
     let price = 0;
     for (const leg of this.walker.addLegs(link, [])) {
-      for (const overlap of zones.along(leg))
+      for (const overlap of zones.along(leg)) {
         price += lengthOf(overlap) * (rates.get(overlap.item) ?? 0);
+      }
       if (price === Infinity) break;
     }
     return price;

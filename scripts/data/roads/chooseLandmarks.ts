@@ -7,7 +7,7 @@ import {
   TABLE_LAMBDAS,
 } from "@/core/routing/search/landmarks";
 
-const MAX_SAMPLE_NODES = 96;
+const MAX_SAMPLE_NODES = 64;
 
 /** The landmark nodes of each table. */
 export function chooseLandmarks(graph: RoadGraph, levels: number[]): number[][] {

@@ -89,6 +89,7 @@ function delaysAlong(tags: (Tags | undefined)[], gateS: number): Edge["delayS"] 
 }
 
 function thinned(coordinates: LngLat[]): LngLat[] {
+  if (coordinates.length === 2) return coordinates.map(roundPoint);
   const kept = coordinates.findIndex(
     (point) => distanceM(coordinates[0], point) > KEEP_POINT_EVERY_M,
   );

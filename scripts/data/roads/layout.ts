@@ -37,15 +37,19 @@ export function inStorageOrder(edges: PrecinctEdge[]): PrecinctEdge[] {
 export function layOut(edges: PrecinctEdge[]): { arrays: RoadArrays; labels: RoadLabel[] } {
   const labels = new Numbering<string>();
   const bends = edges.map(({ line }) => line.slice(1, -1));
+  const edgeLengthM = Float32Array.from(
+    edges,
+    ({ line }) => distancesAlongM(line)[line.length - 1],
+  );
   const arrays = {
     ...layOutNodes(edges),
-    arcTenths: Uint16Array.from(
-      edges.flatMap((e) => [tenths(e, "forward"), tenths(e, "backward")]),
+    arcTenths: new Uint16Array(2 * edges.length).map((_, arc) =>
+      tenths(edges[arc >> 1], edgeLengthM[arc >> 1], arc & 1 ? "backward" : "forward"),
     ),
-    arcBearing: Uint8Array.from(
-      edges.flatMap(({ line }) => [bearing(line), bearing(line.toReversed())]),
+    arcBearing: new Uint8Array(2 * edges.length).map((_, arc) =>
+      bearing(arc & 1 ? edges[arc >> 1].line.toReversed() : edges[arc >> 1].line),
     ),
-    edgeLengthM: Float32Array.from(edges, lengthM),
+    edgeLengthM,
     edgeClass: Uint8Array.from(edges, ({ road }) => road.roadClass),
     edgeFlags: Uint8Array.from(edges, ({ road }) => road.flags),
     edgeLabel: sixteenBits(
@@ -99,9 +103,9 @@ function indexOf(lines: LngLat[][]): Flatbush {
   return index;
 }
 
-function tenths(edge: PrecinctEdge, direction: Direction): number {
+function tenths(edge: PrecinctEdge, lengthM: number, direction: Direction): number {
   if (!edge.road.allows[direction]) return 0;
-  const timeS = (lengthM(edge) * 3.6) / edge.road.speedKmh + edge.delayS[direction];
+  const timeS = (lengthM * 3.6) / edge.road.speedKmh + edge.delayS[direction];
   return Math.max(1, Math.round(timeS * 10));
 }
 
@@ -109,13 +113,10 @@ function bearing(line: LngLat[]): number {
   return Math.round((bearingDeg(line[0], pointAlong(line, BEARING_OVER_M)) * BEARING_STEPS) / 360);
 }
 
-function lengthM({ line }: PrecinctEdge): number {
-  return distancesAlongM(line)[line.length - 1];
-}
-
-function sixteenBits(what: string, numbers: number[] | Uint32Array): Uint16Array {
-  if (numbers.some((number) => number > 0xffff))
+function sixteenBits(what: string, numbers: number[]): Uint16Array {
+  if (numbers.some((number) => number > 0xffff)) {
     throw new Error(`The map has too many ${what} for the graph.`);
+  }
   return new Uint16Array(numbers);
 }
 
