@@ -13,7 +13,10 @@ import { readRiskLevels } from "../risk/currentLevels";
 import { readTraffic } from "../traffic/currentTraffic";
 import { readZones } from "../zones/readZones";
 
-let current: { levels: RiskLevels; planner: Planner } | undefined;
+// After a crime import, tuning takes seconds and saves milliseconds a plan, so only a busy instance does it.
+const PLANS_BEFORE_TUNING = 500;
+
+let current: { levels: RiskLevels; planner: Planner; plans: number } | undefined;
 
 export async function planTrip(
   metro: MetroData,
@@ -43,9 +46,11 @@ export async function planTrip(
 function plannerFor(metro: MetroData, levels: RiskLevels): Planner {
   if (current?.levels !== levels) {
     const { coverage } = metro.manifest();
-    current = { levels, planner: createPlanner({ roads: metro.bytes("roads"), coverage, levels }) };
-    current.planner.tune();
+    const planner = createPlanner({ roads: metro.bytes("roads"), coverage, levels });
+    current = { levels, planner, plans: 0 };
   }
+  current.plans += 1;
+  if (current.plans === PLANS_BEFORE_TUNING) current.planner.tune();
   return current.planner;
 }
 
