@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ErrorBanner } from "@/components/ui/Banner";
@@ -24,14 +25,17 @@ export function Checkout(): ReactElement {
       <ErrorBanner error={products.error} onRetry={products.refetch} />
       {products.isPending && <LoadingState label="Getting prices…" />}
       {products.data && <Plans products={products.data} purchase={purchase} />}
-      <Button
-        label="Restore purchases"
-        kind="plain"
-        size="small"
-        isBusy={purchase.isRestoring}
-        isDisabled={purchase.isBuying}
-        onPress={purchase.restore}
-      />
+      <View style={styles.links}>
+        <Button
+          label="Restore purchases"
+          kind="plain"
+          size="small"
+          isBusy={purchase.isRestoring}
+          isDisabled={purchase.isBuying}
+          onPress={purchase.restore}
+        />
+        <Button label="Privacy" kind="plain" size="small" onPress={() => router.push("/about")} />
+      </View>
     </View>
   );
 }
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  links: { flexDirection: "row", justifyContent: "center" },
   plans: { flexDirection: "row", gap: 8 },
 });

@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/Badge";

@@ -10,5 +10,12 @@ export const EXPO_ENV = {
 };
 
 export function expoArguments(isOpenToLan: boolean): string[] {
-  return ["start", "dev", "--port", String(PORTS.app), isOpenToLan ? "--lan" : "--localhost"];
+  return [
+    "start",
+    "dev",
+    "--dev-client",
+    "--port",
+    String(PORTS.app),
+    isOpenToLan ? "--lan" : "--localhost",
+  ];
 }

@@ -4,7 +4,7 @@ import { Refusal } from "@/core/refusal";
 import type { Backend } from "@/services/backend";
 import type { Billing } from "@/services/billing";
 import { createPersistedStore } from "@/store/persisted";
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { randomUUID } from "expo-crypto";
 import type { StoreApi, UseBoundStore } from "zustand";
 import { fakeReceipt, type FakePurchase } from "../fakeReceipt";
