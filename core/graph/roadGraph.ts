@@ -101,10 +101,11 @@ export function extendLine(graph: RoadGraph, line: LngLat[], arc: number): void 
 
 /** Rounds a point as the graph stores it. */
 export function roundPoint(point: LngLat): LngLat {
-  return pointAt(
-    point.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
-    0,
-  );
+  return [roundDegrees(point[0]), roundDegrees(point[1])];
+}
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 }
 
 function pointAt(points: ArrayLike<number>, i: number): LngLat {

@@ -8,6 +8,7 @@ export class NodeTable {
   private readonly ids: number[] = [];
   private readonly lngs: number[] = [];
   private readonly lats: number[] = [];
+  private lastFound = 0;
 
   add(id: number, [lng, lat]: LngLat): void {
     if (id <= (this.ids.at(-1) ?? -Infinity)) throw new Error("its nodes are not sorted by id");
@@ -17,11 +18,19 @@ export class NodeTable {
   }
 
   get(id: number): LngLat | undefined {
+    // A way's nodes are often numbered in a row.
+    const row = this.ids[this.lastFound + 1] === id ? this.lastFound + 1 : this.rowOf(id);
+    if (row === undefined) return undefined;
+    this.lastFound = row;
+    return [this.lngs[row], this.lats[row]];
+  }
+
+  private rowOf(id: number): number | undefined {
     let low = 0;
     let high = this.ids.length - 1;
     while (low <= high) {
       const middle = (low + high) >>> 1;
-      if (this.ids[middle] === id) return [this.lngs[middle], this.lats[middle]];
+      if (this.ids[middle] === id) return middle;
       if (this.ids[middle] < id) low = middle + 1;
       else high = middle - 1;
     }

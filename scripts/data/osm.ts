@@ -23,7 +23,7 @@ export interface OsmRelation {
 
 /** OpenStreetMap data clipped to the metro. */
 export interface OsmExtract {
-  positions: Map<number, LngLat>;
+  positions: { get(nodeId: number): LngLat | undefined };
   taggedNodes: OsmNode[];
   ways: OsmWay[];
   relations: OsmRelation[];

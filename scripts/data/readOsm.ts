@@ -37,8 +37,13 @@ function isNeeded(tags: Tags): boolean {
 }
 
 class Clipper {
-  readonly extract: OsmExtract = { positions: new Map(), taggedNodes: [], ways: [], relations: [] };
   private readonly metroNodes = new NodeTable();
+  readonly extract: OsmExtract = {
+    positions: this.metroNodes,
+    taggedNodes: [],
+    ways: [],
+    relations: [],
+  };
   private readonly keptWayIds = new Set<number>();
   /** The metro's other ways, any of which may turn out to be a relation's outline. */
   private readonly spareWays = new Map<number, number[]>();
@@ -70,7 +75,6 @@ class Clipper {
     for (const { type, id } of relation.members) {
       const nodeIds = type === "way" && this.spareWays.get(id);
       if (nodeIds) this.keepWay({ id, nodeIds, tags: {} });
-      if (type === "node") this.keepPosition(id);
     }
     if (relation.members.some(({ type, id }) => type === "way" && this.keptWayIds.has(id))) {
       this.extract.relations.push(relation);
@@ -81,11 +85,5 @@ class Clipper {
     this.extract.ways.push(way);
     this.keptWayIds.add(way.id);
     this.spareWays.delete(way.id);
-    for (const id of way.nodeIds) this.keepPosition(id);
-  }
-
-  private keepPosition(id: number): void {
-    const at = this.metroNodes.get(id);
-    if (at) this.extract.positions.set(id, at);
   }
 }

@@ -1,4 +1,4 @@
-import { cheapestTree } from "../../graph/cheapestTree";
+import { TreeGrower } from "../../graph/cheapestTree";
 import type { RoadGraph } from "../../graph/roadGraph";
 import { standingCosts } from "../costs/standingCosts";
 
@@ -24,12 +24,14 @@ export function firstCostOf(node: number, table: number): number {
 export function measureLandmarks(graph: RoadGraph, levels: number[]): Uint16Array {
   const nodeCount = graph.nodeCell.length;
   const stored = new Uint16Array(TABLE_LAMBDAS.length * nodeCount * LANDMARKS);
+  const grower = new TreeGrower(graph);
   TABLE_LAMBDAS.forEach((lambda, table) => {
     const arcCosts = costsEitherWay(graph, levels, lambda);
     graph.landmarkNodes[table].forEach((landmark, i) => {
-      cheapestTree(graph, landmark, arcCosts).costs.forEach((costS, node) => {
-        stored[firstCostOf(node, table) + i] = Math.min(MAX_COST_S, costS);
-      });
+      const { costs } = grower.cheapestTree(landmark, arcCosts);
+      for (let node = 0; node < nodeCount; node++) {
+        stored[firstCostOf(node, table) + i] = Math.min(MAX_COST_S, costs[node]);
+      }
     });
   });
   return stored;

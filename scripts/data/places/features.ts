@@ -41,20 +41,22 @@ export function featuresOf({ positions, taggedNodes, ways, relations }: OsmExtra
 }
 
 export function toFeature(tags: Tags, at: LngLat): Feature {
-  return {
-    tags,
-    name: (tags.name ?? tags.brand ?? "").trim(),
-    at,
-    bounds: [...at, ...at],
-    lines: [],
-  };
+  return { tags, name: nameOf(tags), at, bounds: [...at, ...at], lines: [] };
+}
+
+function fromLines(tags: Tags, lines: LngLat[][]): Feature {
+  const bounds = lines.length === 1 ? boundsOf(lines[0]) : largestPart(lines);
+  return { tags, name: nameOf(tags), at: centreOf(bounds), bounds, lines };
+}
+
+function nameOf(tags: Tags): string {
+  return (tags.name ?? tags.brand ?? "").trim();
 }
 
 /** A university with far-flung campuses lies at the largest, and not midway between them. */
-function fromLines(tags: Tags, lines: LngLat[][]): Feature {
+function largestPart(lines: LngLat[][]): Bounds {
   const parts = clusters(lines.map(boundsOf), overlap).map(boundsAroundAll);
-  const bounds = leastBy(parts, (part) => -sizeOf(part));
-  return { ...toFeature(tags, centreOf(bounds)), bounds, lines };
+  return leastBy(parts, (part) => -sizeOf(part));
 }
 
 function boundsAroundAll(all: Bounds[]): Bounds {

@@ -26,8 +26,11 @@ export function buildLabels(entries: Entry[]): Label[] {
   const rarityOf = (word: string): number =>
     Math.log(1 + entries.length / (uses.get(word)?.length ?? 1));
 
+  // A suburb's name is around thousands of places.
+  const keywordsByText = new Map<string, string[]>();
+
   return entries.flatMap((entry, place) => {
-    const around = wordsAround(entry);
+    const around = wordsAround(entry, keywordsByText);
     return namesOf(entry).map(({ words, worth }) => {
       const weights = words.map((word, i) => rarityOf(word) * (i === 0 ? FIRST_WORD_WEIGHT : 1));
       const total = sumBy(weights, (weight) => weight);
@@ -56,12 +59,23 @@ function initialsOf(name: string): Name[] {
   return [{ words: [INITIALS_MARK + letters.join("")], worth: WORTH.alias }];
 }
 
-function wordsAround({ name, context, nearby }: Entry): Label["words"] {
-  const wordsIn = (texts: string[]): string[] => [...new Set(texts)].flatMap(keywordsOf);
-  const close = wordsIn([name, ...context]);
-  return [...new Set([...close, ...wordsIn(nearby)])].map((word) => ({
+function wordsAround(
+  { name, context, nearby }: Entry,
+  known: Map<string, string[]>,
+): Label["words"] {
+  const close = wordsIn([name, ...context], known);
+  return [...wordsIn([name, ...context, ...nearby], known)].map((word) => ({
     word,
-    worth: close.includes(word) ? WORTH.context : WORTH.nearby,
+    worth: close.has(word) ? WORTH.context : WORTH.nearby,
     share: 0,
   }));
+}
+
+function wordsIn(texts: string[], known: Map<string, string[]>): Set<string> {
+  const words = new Set<string>();
+  for (const text of texts) {
+    if (!known.has(text)) known.set(text, keywordsOf(text));
+    known.get(text)?.forEach((word) => words.add(word));
+  }
+  return words;
 }

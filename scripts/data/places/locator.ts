@@ -1,3 +1,4 @@
+import { boundsAround } from "@/core/geo/bounds";
 import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import { METRO } from "@/core/metro/metro";
@@ -13,6 +14,8 @@ const FURTHEST_ADDRESS_M = 6000;
 const TOWN_REACH_M = 4500;
 const SUBURB_REACH_M = 2500;
 const TOWN_IN_ADDRESS_M = 2000;
+// A tree keeps its boxes in single precision.
+const BOX_ROUNDING_M = 1;
 
 export function createLocator(suburbs: Suburb[]): Locator {
   const withStanding = (standing: Suburb["standing"]): Suburb[] =>
@@ -42,12 +45,23 @@ function homeFinder(suburbs: Suburb[]): (at: LngLat) => Suburb | undefined {
   const outlined = suburbs
     .filter(({ outline, standing }) => outline.length > 0 && standing !== "town")
     .sort((a, b) => sizeOf(a.bounds) - sizeOf(b.bounds));
-  const outlineAround = (at: LngLat): Suburb | undefined =>
-    outlined.find((suburb) => suburbContains(suburb, at));
+  const outlineAround = outlineFinder(outlined);
   const others = suburbs.filter((each) => !outlined.includes(each) && !outlineAround(each.at));
   const nearestOther = nearestFinder(others, 1, SUBURB_REACH_M);
   const nearestOfAll = nearestFinder([...outlined, ...others], 1, FURTHEST_ADDRESS_M);
   return (at) => outlineAround(at) ?? nearestOther(at)[0] ?? nearestOfAll(at)[0];
+}
+
+/** The first of the suburbs whose outline holds a point. */
+function outlineFinder(suburbs: Suburb[]): (at: LngLat) => Suburb | undefined {
+  if (suburbs.length === 0) return () => undefined;
+  const tree = boundsTree(suburbs.map(({ outline }) => outline.flat()));
+  return (at) =>
+    tree
+      .search(...boundsAround(at, BOX_ROUNDING_M))
+      .sort((a, b) => a - b)
+      .map((i) => suburbs[i])
+      .find((suburb) => suburbContains(suburb, at));
 }
 
 function nearestFinder(suburbs: Suburb[], most: number, reachM: number): (at: LngLat) => Suburb[] {

@@ -10,6 +10,8 @@ import {
 } from "@/core/places/format";
 import { houseNumberCode } from "@/core/places/houseNumbers";
 import { PLACE_KINDS } from "@/core/places/types";
+import { flatten } from "../flatten";
+import { packPoints } from "../packPoints";
 import { Numbering } from "../roads/numbering";
 import { startsOf } from "../startsOf";
 import { boundsTree } from "./boundsTree";
@@ -41,7 +43,10 @@ function packEntries(entries: Entry[]): Section<"text" | "place"> {
     textBytes: Buffer.concat(encoded),
     placeNames,
     placeAddresses,
-    placePoints: packPoints(entries.map(({ at }) => at)),
+    placePoints: packPoints(
+      entries.map(({ at }) => at),
+      POINT_UNITS_PER_DEGREE,
+    ),
     placeKinds: Uint8Array.from(entries, ({ kind }) => PLACE_KINDS.indexOf(kind)),
     placeProminences: packPercents(entries.map(({ prominence }) => prominence)),
   };
@@ -49,7 +54,7 @@ function packEntries(entries: Entry[]): Section<"text" | "place"> {
 
 function packLabels(entries: Entry[]): Section<"vocabulary" | "word" | "label"> {
   const labels = buildLabels(entries);
-  const labelWords = labels.flatMap(({ words }) => words);
+  const labelWords = flatten(labels.map(({ words }) => words));
   const vocabulary = [...new Set(labelWords.map(({ word }) => word))].sort();
   const wordIds = new Numbering<string>();
   for (const word of vocabulary) wordIds.of(word);
@@ -60,10 +65,10 @@ function packLabels(entries: Entry[]): Section<"vocabulary" | "word" | "label"> 
   return {
     vocabulary: packJson(vocabulary),
     wordLabelStarts: startsOf(labelsByWord),
-    wordLabels: Uint32Array.from(labelsByWord.flat()),
+    wordLabels: new Uint32Array(flatten(labelsByWord)),
     labelPlaces: Uint32Array.from(labels, ({ place }) => place),
     labelWordStarts: startsOf(labels.map(({ words }) => words)),
-    labelWords: Uint32Array.from(labelWords, ({ word }) => wordIds.of(word)),
+    labelWords: new Uint32Array(labelWords.map(({ word }) => wordIds.of(word))),
     labelWordWorths: packPercents(labelWords.map(({ worth }) => worth)),
     labelWordShares: packPercents(labelWords.map(({ share }) => share)),
   };
@@ -75,7 +80,10 @@ function packHouses(entries: Entry[]): Section<"house"> {
   return {
     houseStarts: startsOf(housesByPlace),
     houseNumbers: Uint32Array.from(houses, ({ number }) => houseNumberCode(number)),
-    housePoints: packPoints(houses.map(({ at }) => at)),
+    housePoints: packPoints(
+      houses.map(({ at }) => at),
+      POINT_UNITS_PER_DEGREE,
+    ),
   };
 }
 
@@ -86,7 +94,7 @@ function packLines(entries: Entry[]): Section<"line"> {
     lineTree: new Uint8Array(boundsTree(lines).data),
     linePlaces: Uint32Array.from(owned, ({ place }) => place),
     linePointStarts: startsOf(lines),
-    linePoints: packPoints(lines.flat()),
+    linePoints: packPoints(flatten(lines), POINT_UNITS_PER_DEGREE),
   };
 }
 
@@ -95,10 +103,6 @@ function simplified(coordinates: LngLat[]): LngLat[] {
   return simplify(line, { tolerance: LINE_TOLERANCE_DEG }).coordinates;
 }
 
-function packPoints(points: LngLat[]): Int32Array {
-  return Int32Array.from(points.flat(), (degrees) => Math.round(degrees * POINT_UNITS_PER_DEGREE));
-}
-
 function packPercents(fractions: number[]): Uint8Array {
-  return Uint8Array.from(fractions, (fraction) => Math.round(fraction * PERCENT));
+  return new Uint8Array(fractions.map((fraction) => Math.round(fraction * PERCENT)));
 }

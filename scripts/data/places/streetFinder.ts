@@ -1,4 +1,6 @@
+import { boundsContain, boundsOf, growBounds } from "@/core/geo/bounds";
 import { distanceToLineM } from "@/core/geo/measure";
+import type { Bounds, LngLat } from "@/core/geo/types";
 import { nearestLine } from "@/core/places/pinName";
 import { keywordsOf } from "@/core/places/words";
 import { boundsTree } from "./boundsTree";
@@ -21,23 +23,31 @@ export function createStreetFinder(streets: Street[]): StreetFinder {
     .filter(({ roadClass }) => !CLASSES_WITHOUT_ADDRESSES.includes(roadClass))
     .flatMap((street) => street.lines.map((points) => ({ street, points })));
   const tree = boundsTree(lines.map(({ points }) => points));
-  const byStem = groupBy(streets, ({ name }) => stemOf(name));
+  const byStem = groupBy(streets.map(withReach), ({ street }) => stemOf(street.name));
   return {
     addressed: ({ tags, at }) => {
       const name = tags["addr:street"] ?? "";
-      const awayM = (street: Street): number =>
-        Math.min(...street.lines.map((line) => distanceToLineM(at, line)));
-      const close = (byStem.get(stemOf(name)) ?? []).filter(
-        (street) => awayM(street) <= ADDRESSED_WITHIN_M,
-      );
-      const exact = close.filter((street) => street.name === name);
-      return leastBy(exact.length > 0 ? exact : close, awayM);
+      const close = (byStem.get(stemOf(name)) ?? [])
+        .filter(({ reach }) => boundsContain(reach, at))
+        .map(({ street }) => ({ street, awayM: distanceToStreetM(at, street) }))
+        .filter(({ awayM }) => awayM <= ADDRESSED_WITHIN_M);
+      const exact = close.filter(({ street }) => street.name === name);
+      return leastBy(exact.length > 0 ? exact : close, ({ awayM }) => awayM)?.street;
     },
     beside: ({ at }) => {
       const line = nearestLine(tree, (i) => lines[i].points, at, BESIDE_STREET_M);
       return line === undefined ? undefined : lines[line].street;
     },
   };
+}
+
+/** No address outside the box can be on the street. */
+function withReach(street: Street): { street: Street; reach: Bounds } {
+  return { street, reach: growBounds(boundsOf(street.lines.flat()), 2 * ADDRESSED_WITHIN_M) };
+}
+
+function distanceToStreetM(at: LngLat, { lines }: Street): number {
+  return Math.min(...lines.map((line) => distanceToLineM(at, line)));
 }
 
 /** The name less its last word, since addresses often say "Rd" or "Street" for "Road". */

@@ -1,4 +1,4 @@
-import { cheapestTree } from "@/core/graph/cheapestTree";
+import { TreeGrower } from "@/core/graph/cheapestTree";
 import { mainArcCount, type RoadGraph } from "@/core/graph/roadGraph";
 import {
   costsEitherWay,
@@ -23,8 +23,9 @@ function bestLandmarks(graph: RoadGraph, arcCosts: Float64Array): number[] {
     { length: count },
     (_, i) => graph.arcHead[2 * Math.floor((i * mainEdges) / count)],
   );
+  const grower = new TreeGrower(graph);
   const between = nodes.map((from) => {
-    const { costs } = cheapestTree(graph, from, mainCosts);
+    const { costs } = grower.cheapestTree(from, mainCosts);
     return nodes.map((to) => Math.min(MAX_COST_S, costs[to]));
   });
   // For each node as a landmark, and each pair of other nodes: the bound as a share of the true cost.

@@ -1,12 +1,10 @@
 import type { Edge } from "./edges";
-
-/** Each node's neighbours. */
-type Links = (number[] | undefined)[];
+import { Neighbours } from "./neighbours";
 
 /** Drops the islands and one-way traps that a car can't both reach and leave. */
 export function keepConnected(edges: Edge[]): Edge[] {
-  const network = largestNetwork(edges);
-  return edges.filter(({ from, to }) => network.has(from) && network.has(to));
+  const inNetwork = largestNetwork(edges);
+  return edges.filter(({ from, to }) => inNetwork[from] && inNetwork[to]);
 }
 
 /**
@@ -14,23 +12,23 @@ export function keepConnected(edges: Edge[]): Edge[] {
  * and 0 to the public network.
  */
 export function numberEstates(edges: Edge[]): number[] {
-  const publicNodes = largestNetwork(edges.filter((edge) => edge.isPublic));
-  const inner: Links = new Array(nodeCount(edges));
+  const isPublicNode = largestNetwork(edges.filter((edge) => edge.isPublic));
+  const inner = new Neighbours(nodeCount(edges));
   for (const { from, to } of edges) {
-    if (publicNodes.has(from) || publicNodes.has(to)) continue;
-    (inner[from] ??= []).push(to);
-    (inner[to] ??= []).push(from);
+    if (isPublicNode[from] || isPublicNode[to]) continue;
+    inner.join(from, to);
+    inner.join(to, from);
   }
 
   const estateAt = new Map<number, number>();
   let count = 0;
   return edges.map(({ from, to, isPublic }) => {
-    const innerNode = [from, to].find((node) => !publicNodes.has(node));
+    const innerNode = [from, to].find((node) => !isPublicNode[node]);
     if (innerNode === undefined) return isPublic ? 0 : ++count;
     const known = estateAt.get(innerNode);
     if (known) return known;
     count++;
-    for (const node of reachedFrom(innerNode, inner)) estateAt.set(node, count);
+    for (const node of inner.reachedFrom(innerNode)) estateAt.set(node, count);
     return count;
   });
 }
@@ -39,14 +37,15 @@ export function nodeCount(edges: Edge[]): number {
   return edges.reduce((count, { from, to }) => Math.max(count, from + 1, to + 1), 0);
 }
 
-/** The largest set of nodes that can all be driven to from each other. */
-function largestNetwork(edges: Edge[]): Set<number> {
-  const onward: Links = new Array(nodeCount(edges));
-  const back: Links = new Array(onward.length);
+/** Flags the largest set of nodes that can all be driven to from each other. */
+function largestNetwork(edges: Edge[]): Uint8Array {
+  const count = nodeCount(edges);
+  const onward = new Neighbours(count);
+  const back = new Neighbours(count);
   const unplaced = new Set<number>();
   function join(from: number, to: number): void {
-    (onward[from] ??= []).push(to);
-    (back[to] ??= []).push(from);
+    onward.join(from, to);
+    back.join(to, from);
     unplaced.add(from);
   }
   for (const { from, to, road } of edges) {
@@ -57,16 +56,12 @@ function largestNetwork(edges: Edge[]): Set<number> {
   let largest: number[] = [];
   for (const seed of unplaced) {
     if (unplaced.size <= largest.length) break;
-    const leadingHere = reachedFrom(seed, back);
-    const network = [...reachedFrom(seed, onward)].filter((node) => leadingHere.has(node));
+    back.reachedFrom(seed);
+    const network = onward.reachedFrom(seed).filter((node) => back.wasReached(node));
     for (const node of network) unplaced.delete(node);
     if (network.length > largest.length) largest = network;
   }
-  return new Set(largest);
-}
-
-function reachedFrom(seed: number, links: Links): Set<number> {
-  const reached = new Set([seed]);
-  for (const node of reached) links[node]?.forEach((next) => reached.add(next));
-  return reached;
+  const flags = new Uint8Array(count);
+  for (const node of largest) flags[node] = 1;
+  return flags;
 }

@@ -3,6 +3,7 @@ import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import { isMainClass } from "@/core/graph/format";
 import { roundPoint } from "@/core/graph/roadGraph";
+import { flatten } from "../flatten";
 import type { OsmExtract, Tags } from "../osm";
 import { Numbering } from "./numbering";
 import { barrierOf, delayS, roadOf, type Direction, type Road } from "./tags";
@@ -19,6 +20,12 @@ export interface Edge {
   delayS: Record<Direction, number>;
 }
 
+/** The OSM nodes of one edge, with their positions. */
+interface Run {
+  ids: number[];
+  line: LngLat[];
+}
+
 const GATE_S = 20;
 // About 60 cm, which halves the points and can't be seen on a map.
 const LINE_TOLERANCE_DEG = 6e-6;
@@ -32,17 +39,18 @@ export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge
     const road = roadOf(tags);
     return road ? [{ wayId: id, nodeIds, road }] : [];
   });
-  const junctions = repeated(roads.flatMap(({ nodeIds }) => nodeIds));
+  const walls = new Set(
+    taggedNodes.filter(({ tags }) => barrierOf(tags) === "wall").map(({ id }) => id),
+  );
+  const cuts = new Set([...repeated(roads.map(({ nodeIds }) => nodeIds)), ...walls]);
   const nodes = new Numbering<number | string>();
-  const isWall = (id: number): boolean => barrierOf(nodeTags.get(id)) === "wall";
-  const isCut = (id: number): boolean => junctions.has(id) || isWall(id);
 
   return roads.flatMap(({ wayId, nodeIds, road }) =>
-    runsOf(nodeIds, positions, isCut).map((run, i) => {
-      const osmEnds: Edge["osmEnds"] = [run[0], run[run.length - 1]];
+    runsOf(nodeIds, positions, cuts).map(({ ids, line }, i) => {
+      const osmEnds: Edge["osmEnds"] = [ids[0], ids[ids.length - 1]];
       // Each side of a wall ends at a node of its own, so nothing joins there.
-      const [from, to] = osmEnds.map((id) => nodes.of(isWall(id) ? `${id} ${wayId} ${i}` : id));
-      const tags = run.map((id) => nodeTags.get(id));
+      const [from, to] = osmEnds.map((id) => nodes.of(walls.has(id) ? `${id} ${wayId} ${i}` : id));
+      const tags = ids.map((id) => nodeTags.get(id));
       // Booms on main roads guard level crossings and passes, and normally stand open.
       const isGated = !isMainClass(road.roadClass) && tags.some((t) => barrierOf(t) === "gate");
       return {
@@ -51,7 +59,7 @@ export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge
         osmEnds,
         from,
         to,
-        line: thinned(run.map((id) => positions.get(id) as LngLat)),
+        line: thinned(line),
         isPublic: !road.isPrivate && !isGated,
         delayS: delaysAlong(tags, isGated ? GATE_S : 0),
       };
@@ -59,25 +67,24 @@ export function cutIntoEdges({ ways, positions, taggedNodes }: OsmExtract): Edge
   );
 }
 
-function repeated(ids: number[]): Set<number> {
-  const sorted = Float64Array.from(ids).sort();
-  return new Set(sorted.filter((id, i) => id === sorted[i + 1]));
+function repeated(lists: number[][]): Float64Array {
+  const sorted = new Float64Array(flatten(lists)).sort();
+  return sorted.filter((id, i) => id === sorted[i + 1]);
 }
 
 /** Splits a way's nodes at each cut, and wherever it leaves the metro. */
-function runsOf(
-  nodeIds: number[],
-  positions: OsmExtract["positions"],
-  isCut: (id: number) => boolean,
-): number[][] {
-  const runs: number[][] = [[]];
+function runsOf(nodeIds: number[], positions: OsmExtract["positions"], cuts: Set<number>): Run[] {
+  const runs: Run[] = [{ ids: [], line: [] }];
   nodeIds.forEach((id, i) => {
     if (id === nodeIds[i + 1]) return;
-    if (!positions.has(id)) return void runs.push([]);
-    runs[runs.length - 1].push(id);
-    if (isCut(id)) runs.push([id]);
+    const at = positions.get(id);
+    if (!at) return void runs.push({ ids: [], line: [] });
+    runs[runs.length - 1].ids.push(id);
+    runs[runs.length - 1].line.push(at);
+    const isInner = i > 0 && i < nodeIds.length - 1;
+    if (isInner && cuts.has(id)) runs.push({ ids: [id], line: [at] });
   });
-  return runs.filter((run) => run.length > 1);
+  return runs.filter(({ ids }) => ids.length > 1);
 }
 
 /** A wait at a junction belongs to the edge that arrives there. */

@@ -12,6 +12,8 @@ import {
   type GraphArrays,
   type RoadLabel,
 } from "@/core/graph/format";
+import { flatten } from "../flatten";
+import { packPoints } from "../packPoints";
 import { startsOf } from "../startsOf";
 import { numberEstates } from "./connectivity";
 import { Numbering } from "./numbering";
@@ -59,7 +61,7 @@ export function layOut(edges: PrecinctEdge[]): { arrays: RoadArrays; labels: Roa
     edgePrecinct: Uint8Array.from(edges, ({ precinct }) => precinct),
     edgeEstate: sixteenBits("estates", numberEstates(edges)),
     edgeFirstBend: startsOf(bends),
-    bendPoints: Int32Array.from(bends.flat(2), toUnits),
+    bendPoints: packPoints(flatten(bends), UNITS_PER_DEGREE),
     edgeIndex: new Uint8Array(indexOf(boxedLines(edges)).data as ArrayBuffer),
   };
   return { arrays, labels: labels.values.map((label) => JSON.parse(label)) };
@@ -70,7 +72,9 @@ function layOutNodes(
 ): Pick<RoadArrays, "nodePoints" | "nodeCell" | "nodeFirstExit" | "exits" | "arcHead"> {
   // Numbered afresh, so that nodes lie in the order of their edges.
   const nodes = new Numbering<number>();
-  const arcHead = new Uint32Array(edges.flatMap(({ from, to }) => [nodes.of(to), nodes.of(from)]));
+  const arcHead = new Uint32Array(2 * edges.length).map((_, arc) =>
+    nodes.of(arc & 1 ? edges[arc >> 1].from : edges[arc >> 1].to),
+  );
   const points = new Array<LngLat>(nodes.values.length);
   const exits = nodes.values.map((): number[] => []);
   arcHead.forEach((node, arc) => {
@@ -79,10 +83,10 @@ function layOutNodes(
     exits[node].push(arc ^ 1);
   });
   return {
-    nodePoints: Int32Array.from(points.flat(), toUnits),
+    nodePoints: packPoints(points, UNITS_PER_DEGREE),
     nodeCell: Uint32Array.from(points, cellAt),
     nodeFirstExit: startsOf(exits),
-    exits: Uint32Array.from(exits.flat()),
+    exits: new Uint32Array(flatten(exits)),
     arcHead,
   };
 }

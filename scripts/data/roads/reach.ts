@@ -1,5 +1,5 @@
 import { columnAndRow, FAR_CELLS } from "@/core/graph/cells";
-import { cheapestTree, type Tree } from "@/core/graph/cheapestTree";
+import { TreeGrower, type Tree } from "@/core/graph/cheapestTree";
 import { ROAD_CLASS } from "@/core/graph/format";
 import { isDrivable, type RoadGraph } from "@/core/graph/roadGraph";
 import { standingCosts } from "@/core/routing/costs/standingCosts";
@@ -27,6 +27,7 @@ export function measureReach(graph: RoadGraph, levels: number[]): Int8Array {
     Int16Array.from(graph.nodeCell, (cell) => columnAndRow(cell)[axis]),
   );
   const reach = new Int16Array(graph.arcHead.length);
+  const grower = new TreeGrower(graph);
   TABLE_LAMBDAS.forEach((lambda, turn) => {
     const outward = standingCosts(graph, levels, lambda).map(
       (cost, arc) => cost * (graph.edgeEstate[arc >> 1] ? ESTATE_FACTOR : 1),
@@ -34,8 +35,8 @@ export function measureReach(graph: RoadGraph, levels: number[]): Int8Array {
     const inward = outward.map((_, arc) => outward[arc ^ 1]);
     for (let sample = turn; sample < SAMPLES; sample += TABLE_LAMBDAS.length) {
       const root = Math.floor(((sample + 0.5) * graph.nodeCell.length) / SAMPLES);
-      raiseReach(graph, cheapestTree(graph, root, outward), cells, reach, 0);
-      raiseReach(graph, cheapestTree(graph, root, inward), cells, reach, 1);
+      raiseReach(graph, grower.cheapestTree(root, outward), cells, reach, 0);
+      raiseReach(graph, grower.cheapestTree(root, inward), cells, reach, 1);
     }
   });
   return Int8Array.from(reach, (seen, arc) => {
