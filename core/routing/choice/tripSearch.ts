@@ -1,5 +1,7 @@
+import { isFreeway } from "../../graph/roadGraph";
 import { HIGH_RISK } from "../costs/risk";
 import type { Rules } from "../costs/rules";
+import type { Leg } from "../leg";
 import type { PathFinder } from "../search/pathFinder";
 import { levelOf, type Trip } from "../trip";
 import { assess, type Candidate, type Search } from "./candidate";
@@ -8,8 +10,13 @@ import { assess, type Candidate, type Search } from "./candidate";
 export function searchFor(finder: PathFinder): Search {
   const { trip } = finder;
   const unzoned = new Map<string, Candidate | null>();
-  // The plain quickest way, if it meets nothing that caution would change.
-  let untroubled: Candidate | undefined;
+  let plain: Candidate | null = null;
+
+  /** The plain quickest way is also the quickest under rules that mind nothing on it. */
+  function untroubled({ lambda, usedRoads, stayOnFreeways }: Rules): Candidate | undefined {
+    if (!plain || lambda > 0 || usedRoads) return undefined;
+    return meetsTrouble(trip, plain, stayOnFreeways) ? undefined : plain;
+  }
 
   function stillStands(known: Candidate | null, { zoneRates }: Rules): boolean {
     return (
@@ -24,20 +31,18 @@ export function searchFor(finder: PathFinder): Search {
       rules.lambda,
       rules.usedRoads?.surcharge,
     ].join();
-    const isQuickest = rules.lambda === 0 && !rules.usedRoads;
-    const known = (isQuickest ? untroubled : undefined) ?? unzoned.get(key);
+    const known = untroubled(rules) ?? unzoned.get(key);
     if (known !== undefined && stillStands(known, rules)) return known;
     const legs = finder.find(rules);
     const found = legs && assess(trip, legs);
     if (!rules.zoneRates) unzoned.set(key, found);
-    if (rules.caution === "none" && found && !meetsTrouble(trip, found)) untroubled = found;
+    if (rules.caution === "none") plain = found;
     return found;
   };
 }
 
-function meetsTrouble(trip: Trip, { legs }: Candidate): boolean {
-  return (
-    legs.some(({ arc }) => levelOf(trip, arc) === HIGH_RISK) ||
-    trip.reports.crossedBy(legs).length > 0
-  );
+function meetsTrouble(trip: Trip, { legs }: Candidate, stayOnFreeways: boolean): boolean {
+  const isMinded = ({ arc }: Leg): boolean =>
+    levelOf(trip, arc) === HIGH_RISK && !(stayOnFreeways && isFreeway(trip.graph, arc));
+  return legs.some(isMinded) || trip.reports.crossedBy(legs).length > 0;
 }

@@ -1,6 +1,7 @@
 import { isDrivable, type RoadGraph } from "../../graph/roadGraph";
-import { PLAIN_RULES, priceOf, type Rules } from "./rules";
+import { PLAIN_RULES } from "./rules";
 import { RoadMeter, Tallies } from "./tallies";
+import { Tariff } from "./tariff";
 import { TravelTimes } from "./travelTimes";
 
 /** The least that each arc costs at this λ on any trip. A null λ ignores risk altogether. */
@@ -10,13 +11,14 @@ export function standingCosts(
   lambda: number | null,
 ): Float64Array {
   const meter = new RoadMeter(graph, levels, new TravelTimes(graph));
-  const rules: Rules =
-    lambda === null ? PLAIN_RULES : { ...PLAIN_RULES, caution: "lastResort", lambda };
+  const tariff = new Tariff(
+    lambda === null ? PLAIN_RULES : { ...PLAIN_RULES, caution: "lastResort", lambda },
+  );
   const tallies = new Tallies(graph.arcHead.length);
   return new Float64Array(graph.arcHead.length).map((_, arc) => {
     if (!isDrivable(graph, arc)) return Infinity;
 
     meter.add(tallies, arc, arc, graph.arcTenths[arc], graph.edgeLengthM[arc >> 1]);
-    return priceOf(tallies, arc, rules);
+    return tariff.priceOf(tallies, arc);
   });
 }

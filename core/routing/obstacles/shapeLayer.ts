@@ -15,7 +15,9 @@ export interface Overlap<Item> extends Span {
 }
 
 const [UNKNOWN, CLEAR, TOUCHED] = [0, 1, 2];
-const MARKED_CELLS = 3;
+// Marking far around each shape rules out long roads too, but pays only while shapes are few.
+const MARKED_CELLS = { few: 15, many: 3 };
+const FEW_SHAPES = 20;
 // Cells narrow a little towards the pole.
 const NARROWEST_CELL_M = 0.98 * CELL_M;
 
@@ -32,6 +34,7 @@ export class ShapeLayer<Item extends { shape: Shape }> {
   private readonly runStates: Uint8Array;
   private readonly overlapsByEdge = new Map<number, Overlap<Item>[]>();
   private readonly outlines = new Map<number, Outline>();
+  private markedCells = 0;
   private index: Flatbush | null = null;
 
   constructor(graph: RoadGraph) {
@@ -51,11 +54,12 @@ export class ShapeLayer<Item extends { shape: Shape }> {
     this.edgeStates.fill(UNKNOWN);
     this.runStates.fill(UNKNOWN);
     this.cellsAway.fill(FAR_CELLS);
+    this.markedCells = MARKED_CELLS[items.length <= FEW_SHAPES ? "few" : "many"];
     this.index = new Flatbush(items.length);
     for (const { shape } of items) {
       const bounds = shapeBounds(shape);
       this.index.add(...bounds);
-      markBounds(this.cellsAway, bounds, MARKED_CELLS);
+      markBounds(this.cellsAway, bounds, this.markedCells);
     }
     this.index.finish();
   }
@@ -123,8 +127,8 @@ export class ShapeLayer<Item extends { shape: Shape }> {
   /** Whether a road between the ends of two arcs is long enough to go by way of a shape. */
   isInRange(a: number, b: number, lengthM: number): boolean {
     const { arcHead, nodeCell } = this.graph;
-    const gapA = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[a]]] - 1);
-    const gapB = Math.min(MARKED_CELLS, this.cellsAway[nodeCell[arcHead[b]]] - 1);
+    const gapA = Math.min(this.markedCells, this.cellsAway[nodeCell[arcHead[a]]] - 1);
+    const gapB = Math.min(this.markedCells, this.cellsAway[nodeCell[arcHead[b]]] - 1);
     return lengthM >= (gapA + gapB) * NARROWEST_CELL_M;
   }
 

@@ -1,5 +1,5 @@
 import FlatQueue from "flatqueue";
-import type { Rules } from "../costs/rules";
+import type { Tariff } from "../costs/tariff";
 import type { Leg } from "../leg";
 import type { Estimate } from "./estimate";
 import { NONE } from "./linkTable";
@@ -8,18 +8,22 @@ import { ORIGIN, type TripNetwork } from "./tripNetwork";
 const queue = new FlatQueue<number>();
 
 /** A* from link to link, not node to node, so that turns can have a cost or be banned. */
-export function cheapestPath(network: TripNetwork, rules: Rules, estimate: Estimate): Leg[] | null {
+export function cheapestPath(
+  network: TripNetwork,
+  tariff: Tariff,
+  estimate: Estimate,
+): Leg[] | null {
   const { links } = network;
   links.searchCount++;
   queue.clear();
   for (let link: number | undefined = ORIGIN; link !== undefined; link = queue.pop()) {
     if (network.arrives(link)) return network.legsUpTo(link);
-    tryTurns(network, rules, estimate, link);
+    tryTurns(network, tariff, estimate, link);
   }
   return null;
 }
 
-function tryTurns(network: TripNetwork, rules: Rules, estimate: Estimate, from: number): void {
+function tryTurns(network: TripNetwork, tariff: Tariff, estimate: Estimate, from: number): void {
   const { links } = network;
   if (links.endOfTurns[from] === NONE) network.findTurns(from);
   const costSoFar = links.cost[from];
@@ -27,7 +31,7 @@ function tryTurns(network: TripNetwork, rules: Rules, estimate: Estimate, from: 
     const link = links.turnTo[turn];
     if (links.search[link] !== links.searchCount) {
       links.search[link] = links.searchCount;
-      links.price[link] = network.priceOf(link, rules);
+      links.price[link] = network.priceOf(link, tariff);
       links.cost[link] = Infinity;
     }
     const cost = costSoFar + links.turnEffortS[turn] + links.price[link];

@@ -1,5 +1,6 @@
 import { Refusal } from "../../refusal";
 import { heedsRisk, type Rules } from "../costs/rules";
+import { Tariff } from "../costs/tariff";
 import type { Leg } from "../leg";
 import { openEstatesAtEnds, type Trip } from "../trip";
 import { cheapestPath } from "./aStar";
@@ -85,16 +86,18 @@ export class PathFinder {
   private search(rules: Rules): Leg[] | null {
     const riskTablesHold =
       this.tools.landmarks.fitLevels && heedsRisk(rules) && !rules.stayOnFreeways;
+    const tariff = new Tariff(rules);
     const estimate = new Estimate(
       this.bounds,
       riskTablesHold ? rules.lambda : null,
-      this.network.leastArrivalPrice(rules),
+      this.network.leastArrivalPrice(tariff),
     );
-    return cheapestPath(this.network, rules, estimate);
+    return cheapestPath(this.network, tariff, estimate);
   }
 
   private isCutOff(rules: Rules, maxNodes: number): boolean {
-    return isCutOff(this.trip, (leg) => this.network.allows(leg, rules), maxNodes);
+    const tariff = new Tariff(rules);
+    return isCutOff(this.trip, (leg) => this.network.allows(leg, tariff), maxNodes);
   }
 
   private networkOver(cellsAway: Int8Array): TripNetwork {

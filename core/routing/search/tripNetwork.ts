@@ -1,6 +1,7 @@
 import { hasFlag, isFreeway } from "../../graph/roadGraph";
-import { penaltyFactor, priceOf, type Rules, type ZoneRates } from "../costs/rules";
+import type { Rules, ZoneRates } from "../costs/rules";
 import { turnEffortS } from "../costs/tallies";
+import type { Tariff } from "../costs/tariff";
 import { lengthOf, type Leg } from "../leg";
 import type { Trip } from "../trip";
 import { NONE, type LinkTable } from "./linkTable";
@@ -78,22 +79,22 @@ export class TripNetwork {
   }
 
   /** In seconds. Infinity is a ban. */
-  priceOf(link: number, rules: Rules): number {
+  priceOf(link: number, tariff: Tariff): number {
     const { links } = this;
     const price =
-      priceOf(links, link, rules) + (rules.usedRoads ? this.surcharge(link, rules.usedRoads) : 0);
-    if (rules.zoneRates === null || price === Infinity) return price;
-    return price + this.priceOfZones(link, rules.zoneRates) * penaltyFactor(rules);
+      tariff.priceOf(links, link) + (tariff.usedRoads ? this.surcharge(link, tariff.usedRoads) : 0);
+    if (tariff.zoneRates === null || price === Infinity) return price;
+    return price + this.priceOfZones(link, tariff.zoneRates) * tariff.penaltyFactor;
   }
 
   /** What any way that has yet to reach the destination's edge will pay along it. */
-  leastArrivalPrice(rules: Rules): number {
-    return Math.min(...[...this.arrivals.values()].map((link) => this.priceOf(link, rules)));
+  leastArrivalPrice(tariff: Tariff): number {
+    return Math.min(...[...this.arrivals.values()].map((link) => this.priceOf(link, tariff)));
   }
 
-  allows(leg: Leg, rules: Rules): boolean {
+  allows(leg: Leg, tariff: Tariff): boolean {
     return (
-      this.walker.isOpen(leg.arc, 0) && this.priceOf(this.walker.partLink(leg), rules) < Infinity
+      this.walker.isOpen(leg.arc, 0) && this.priceOf(this.walker.partLink(leg), tariff) < Infinity
     );
   }
 
