@@ -1,10 +1,12 @@
-import { readFileSync } from "node:fs";
+import { execFile } from "node:child_process";
 import { join } from "node:path";
-import { METRO_FOLDER } from "../paths";
-import { buildMetro, type MetroSources } from "./buildMetro";
-import { buildCoverage } from "./coverage";
-import { readOsm } from "./readOsm";
-import { FILES_TO_BUILD_FROM, findSourceFolder, SOURCE_FILES } from "./sources";
+import { promisify } from "node:util";
+import { METRO_FOLDER, ROOT } from "../paths";
+import { buildMetro } from "./buildMetro";
+import { readSources } from "./readSources";
+import { FILES_TO_BUILD_FROM, findSourceFolder } from "./sources";
+
+const PLACES_SCRIPT = join(__dirname, "printPlaces.ts");
 
 /** Brings the real metro's files up to date. A release calls this, so it never uses the sample. */
 export async function buildFromSources(): Promise<void> {
@@ -16,16 +18,22 @@ export async function buildFromSources(): Promise<void> {
   }
   const sourceFiles = FILES_TO_BUILD_FROM.map((file) => join(folder, file));
   await buildMetro(
-    { isSample: false, modules: [__filename], sourceFiles, read: () => readSources(folder) },
+    {
+      isSample: false,
+      modules: [__filename, PLACES_SCRIPT],
+      sourceFiles,
+      read: () => readSources(folder),
+      placesMeanwhile: () => placesInOwnProcess(folder),
+    },
     METRO_FOLDER,
   );
 }
 
-async function readSources(folder: string): Promise<MetroSources> {
-  const textOf = (file: string): string => readFileSync(join(folder, file), "utf8");
-  return {
-    osm: await readOsm(join(folder, SOURCE_FILES.roads)),
-    coverage: buildCoverage(JSON.parse(textOf(SOURCE_FILES.boundary))),
-    precincts: JSON.parse(textOf(SOURCE_FILES.precincts)),
-  };
+async function placesInOwnProcess(folder: string): Promise<Uint8Array> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ["--import", "tsx", PLACES_SCRIPT, folder],
+    { cwd: ROOT, encoding: "buffer", maxBuffer: Infinity },
+  );
+  return stdout;
 }

@@ -29,6 +29,8 @@ export interface Recipe {
   modules: string[];
   sourceFiles: string[];
   read: () => MetroSources | Promise<MetroSources>;
+  /** Builds the place index on another core, while this one builds the road graph. */
+  placesMeanwhile?: () => Promise<Uint8Array>;
 }
 
 /** Builds the metro's files into the folder, unless those in it are up to date. */
@@ -39,7 +41,7 @@ export async function buildMetro(recipe: Recipe, folder: string): Promise<void> 
 
   console.error(`Building the ${recipe.isSample ? "sample metro" : "metro data"}`);
   console.error("  reading the sources");
-  const files = buildFiles(await recipe.read(), recipe.isSample);
+  const files = await buildFiles(recipe, await recipe.read());
 
   // Removed first and written last, so that an interrupted build never passes for a whole one.
   await rm(fingerprintPath, { force: true });
@@ -50,20 +52,22 @@ export async function buildMetro(recipe: Recipe, folder: string): Promise<void> 
   console.error(`  written to ${relative(ROOT, folder)}`);
 }
 
-function buildFiles(sources: MetroSources, isSample: boolean): Record<string, string | Uint8Array> {
+async function buildFiles(
+  { isSample, placesMeanwhile }: Recipe,
+  sources: MetroSources,
+): Promise<Record<string, string | Uint8Array>> {
   const { osm, coverage } = sources;
   console.error("  precincts");
   const precincts = buildPrecincts(sources.precincts);
   if (!isSample) requireEveryPrecinct(precincts);
-  console.error("  road graph");
+  console.error("  place index and road graph");
+  const places = placesMeanwhile?.() ?? buildPlaces(osm, coverage);
   const roads = buildRoads(osm, precincts, publishedLevels(precincts));
-  console.error("  place index");
-  const places = buildPlaces(osm, coverage);
 
   const files = {
     [METRO_FILES.precincts]: JSON.stringify(precincts),
     [METRO_FILES.roads]: roads,
-    [METRO_FILES.places]: places,
+    [METRO_FILES.places]: await places,
   };
   const version = hashOf([...Object.values(files), JSON.stringify(coverage)]);
   const manifest: MetroManifest = { version: version.slice(0, VERSION_LENGTH), isSample, coverage };
