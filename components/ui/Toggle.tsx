@@ -11,7 +11,7 @@ interface Props {
   isDisabled?: boolean;
 }
 
-export function Toggle({ label, isOn, onChange, isDisabled }: Props): ReactElement {
+function Toggle({ label, isOn, onChange, isDisabled }: Props): ReactElement {
   const colors = useColors();
   return (
     <Switch

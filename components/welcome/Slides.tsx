@@ -26,7 +26,7 @@ const SLIDES: PitchProps[] = [
 
 export function Slides(): ReactElement {
   const { accent, outline } = useColors();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [shown, setShown] = useState(0);
   return (
     <>
@@ -34,6 +34,7 @@ export function Slides(): ReactElement {
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
       >

@@ -10,7 +10,7 @@ import { PORTS, PROJECT_ID } from "../addresses";
 import { onExit, stopOnExit } from "./program";
 
 // The Firebase CLI reads only files beside its config, so each set of ports gets a folder.
-export const EMULATOR_FOLDER = join(BUILD_FOLDER, `emulators-${PORTS.functions}`);
+const EMULATOR_FOLDER = join(BUILD_FOLDER, `emulators-${PORTS.functions}`);
 const CODEBASES = ["main", "pack"];
 const RULES = "firestore.rules";
 
