@@ -132,7 +132,7 @@ test("an author files a report with a photo at a map pick, then edits and delete
   await button(page, "Delete report").tap();
   await button(page, "Delete").tap();
   await expect.poll(() => pinsNear(page, picked)).toEqual([]);
-  expect((await fetch(`${functionsUrl()}/${photoUrl}`)).status).toBe(404);
+  await expect.poll(async () => (await fetch(`${functionsUrl()}/${photoUrl}`)).status).toBe(404);
 });
 
 test("a new incident nearby alerts a premium driver, and the banner opens it", async ({

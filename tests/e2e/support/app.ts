@@ -6,6 +6,8 @@ import { TAKES_SCREENSHOTS } from "./screenshots";
 // What libraries say of a refused request, a cut network, software drawing or reduced motion.
 const NOT_THE_APP = /Failed to load resource|@firebase\/firestore|WebGL|GL Driver|Reduced motion/;
 
+const AT_NIGHT = Date.parse("2027-01-06T02:00+02:00");
+
 export const test = base.extend({
   /** `openApp({ as })` opens the app on a new phone, as a guest, a kind of driver or a login. */
   openApp: async ({ browser }, provide) => {
@@ -46,6 +48,7 @@ async function newPhone(browser, isWelcomed) {
   const phone = await browser.newContext({ reducedMotion: "reduce" });
   // Without this, saving a file would reload the app in the middle of a test.
   await phone.routeWebSocket(/\/(hot|message)/, () => {});
+  await keepRoadsEmpty(phone);
   if (!TAKES_SCREENSHOTS) {
     // Streets are slow to draw without a graphics card, and no test looks at them.
     await phone.route(`**:${PORTS.baseMap}/*.json`, (route) =>
@@ -60,6 +63,15 @@ async function newPhone(browser, isWelcomed) {
     });
   }
   return phone;
+}
+
+/** Routes would otherwise depend on the hour, and on the drives of earlier tests. */
+async function keepRoadsEmpty(phone) {
+  await phone.route("**/contributeSpeeds", (route) => route.fulfill({ json: { result: null } }));
+  await phone.route("**/planRoute", (route) => {
+    const data = { ...route.request().postDataJSON().data, departAt: AT_NIGHT };
+    return route.continue({ postData: { data } });
+  });
 }
 
 export function button(page, name) {
