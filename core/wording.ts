@@ -10,3 +10,10 @@ export function listOf(names: readonly string[], most = Infinity): string {
   if (shown.length < 2) return shown.join("");
   return `${shown.slice(0, -1).join(", ")} and ${shown[shown.length - 1]}`;
 }
+
+export function formatDistance(metres: number): string {
+  // A few metres in a zone must not read as none.
+  if (metres > 0 && metres < 10) return "10 m";
+  if (metres < 995) return `${Math.round(metres / 10) * 10} m`;
+  return `${(metres / 1000).toFixed(metres < 9950 ? 1 : 0)} km`;
+}

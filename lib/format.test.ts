@@ -1,4 +1,5 @@
-import { formatAge, formatDistance, formatDuration } from "./format";
+import { formatDistance } from "@/core/wording";
+import { formatAge, formatDuration } from "./format";
 
 test.each([
   [344, "340 m"],

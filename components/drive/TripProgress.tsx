@@ -6,8 +6,9 @@ import type { Guidance } from "@/core/guidance/guidance";
 import { distanceToM, remainingS } from "@/core/guidance/outlook";
 import { SECOND_MS } from "@/core/time";
 import { TRAFFIC_WORDING } from "@/core/trip/routeWording";
+import { formatDistance } from "@/core/wording";
 import { useNow } from "@/hooks/useNow";
-import { formatClock, formatDistance, formatDuration } from "@/lib/format";
+import { formatClock, formatDuration } from "@/lib/format";
 import { endDrive } from "@/tasks/drive/ending";
 import { GLANCE_TEXT } from "./glance";
 

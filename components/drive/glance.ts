@@ -1,4 +1,4 @@
-import { formatDistance } from "@/lib/format";
+import { formatDistance } from "@/core/wording";
 
 const NOW_M = 15;
 

@@ -4,7 +4,8 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { durationS, type Trip } from "@/core/history/trip";
-import { formatClock, formatDistance, formatDuration } from "@/lib/format";
+import { formatDistance } from "@/core/wording";
+import { formatClock, formatDuration } from "@/lib/format";
 import type { DayOfTrips } from "./tripDays";
 
 export function TripDay({ title, trips }: DayOfTrips): ReactElement {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { durationS, type TripFigures } from "@/core/history/trip";
-import { formatDistance, formatDuration } from "@/lib/format";
+import { formatDistance } from "@/core/wording";
+import { formatDuration } from "@/lib/format";
 
 export function TripStats(trip: TripFigures): ReactElement {
   return (

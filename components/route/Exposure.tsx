@@ -4,8 +4,8 @@ import { Text } from "@/components/ui/Text";
 import { LEVELS } from "@/core/risk/levels";
 import type { RiskLevel } from "@/core/risk/types";
 import type { Route } from "@/core/routing/types";
+import { formatDistance } from "@/core/wording";
 import { useColors } from "@/hooks/useColors";
-import { formatDistance } from "@/lib/format";
 import { RADIUS } from "@/lib/theme";
 
 function levelsCrossed({ metresByLevel }: Route): RiskLevel[] {

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/Card";
 import { ToggleRow } from "@/components/ui/Toggle";
 import type { Plan } from "@/core/routing/types";
-import { formatDistance, formatDuration } from "@/lib/format";
+import { formatDistance } from "@/core/wording";
+import { formatDuration } from "@/lib/format";
 import { setPreference, usePreferencesStore } from "@/store/preferencesStore";
 
 export function FreewaySwitch({ offer }: { offer: Plan["freewayOffer"] }): ReactElement | null {

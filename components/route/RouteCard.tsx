@@ -5,8 +5,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { Route } from "@/core/routing/types";
 import { describeCrossings, describeTradeOff } from "@/core/trip/routeWording";
-import { listOf } from "@/core/wording";
-import { formatDistance, formatDuration } from "@/lib/format";
+import { listOf, formatDistance } from "@/core/wording";
+import { formatDuration } from "@/lib/format";
 import { ExposureBar, ExposureFigures } from "./Exposure";
 import { SafetyBadge } from "./SafetyBadge";
 

@@ -5,8 +5,9 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Route } from "@/core/routing/types";
+import { formatDistance } from "@/core/wording";
 import { useColors } from "@/hooks/useColors";
-import { formatDistance, formatDuration } from "@/lib/format";
+import { formatDuration } from "@/lib/format";
 import type { Message } from "@/lib/message";
 
 interface Props {

@@ -7,7 +7,7 @@ import { distanceM } from "@/core/geo/measure";
 import type { LngLat } from "@/core/geo/types";
 import { matchedLetters } from "@/core/places/matchedLetters";
 import type { Place } from "@/core/places/types";
-import { formatDistance } from "@/lib/format";
+import { formatDistance } from "@/core/wording";
 import type { IconName } from "@/lib/message";
 import { FONTS, type Tone } from "@/lib/theme";
 

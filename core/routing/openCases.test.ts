@@ -86,7 +86,7 @@ describe("closures", () => {
     expect(topRoute({ ways }, [2010, 0], [4000, 0], { reports })).toMatchObject({
       label: "Clear",
       hazards: [],
-      avoids: { hazards: 0 },
+      avoids: { hazardIds: [] },
     });
   });
 

@@ -53,7 +53,7 @@ describe("the two passes", () => {
     const [route] = planAcross({ ways }, { reports: [reportAt("incident", [2000, 25])] }).routes;
     expect(route).toMatchObject({
       label: "Clear",
-      avoids: { hazards: 1, hazardIds: ["incident at 2000,25"] },
+      avoids: { hazardIds: ["incident at 2000,25"] },
     });
   });
 

@@ -57,7 +57,13 @@ export interface Route {
   crossings: ZoneCrossing[];
   hazards: RouteHazard[];
   /** What lies on the plain quickest route but not on this one, and the time that costs. */
-  avoids: { precincts: string[]; hazards: number; hazardIds: string[]; extraS: number };
+  avoids: {
+    ownZones: string[];
+    precincts: string[];
+    hazardIds: string[];
+    shareOfExposure: number;
+    extraS: number;
+  };
   notices: Notice[];
   steps: Step[];
   stretches: Stretch[];

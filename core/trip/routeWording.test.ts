@@ -1,6 +1,8 @@
 import { describeCrossings, describeTradeOff, describeZoneEffect } from "./routeWording";
 
-const routeAvoiding = (avoids) => ({ avoids: { precincts: [], hazards: 0, extraS: 0, ...avoids } });
+const routeAvoiding = (avoids) => ({
+  avoids: { ownZones: [], precincts: [], hazardIds: [], shareOfExposure: 0, extraS: 0, ...avoids },
+});
 
 test.each([
   [
@@ -12,9 +14,11 @@ test.each([
     "1 min longer, avoids Langa, Delft and 1 more",
   ],
   [
-    { precincts: ["Langa"], hazards: 2, extraS: 10 },
+    { precincts: ["Langa"], hazardIds: ["a", "b"], extraS: 10 },
     "No slower, avoids Langa, plus 2 reported hazards",
   ],
+  [{ ownZones: ["School run"], extraS: 240 }, "4 min longer, avoids School run"],
+  [{ shareOfExposure: 0.24, extraS: 360 }, "6 min longer, 24% less exposure to risk zones"],
   [{ extraS: 180 }, "3 min longer, avoids nothing extra"],
   [{}, "No detour, avoids nothing extra"],
 ])("a route that avoids %j says so", (avoids, sentence) => {

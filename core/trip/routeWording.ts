@@ -3,6 +3,8 @@ import type { TrafficBasis } from "../traffic/types";
 import { countOf, listOf } from "../wording";
 
 const MOST_NAMES = 2;
+const NOTICEABLE_PERCENT = 5;
+const NO_GAIN = "avoids nothing extra";
 
 export const TRAFFIC_WORDING: Record<TrafficBasis, string> = {
   live: "live traffic",
@@ -17,14 +19,26 @@ function minutes(seconds: number): number {
 /** What the route gains over the plain quickest one, and at what price. */
 export function describeTradeOff({ avoids, label }: Route): string {
   const extraMinutes = minutes(avoids.extraS);
-  const avoided = [
-    ...(avoids.precincts.length > 0 ? [listOf(avoids.precincts, MOST_NAMES)] : []),
-    ...(avoids.hazards > 0 ? [countOf(avoids.hazards, "reported hazard")] : []),
-  ].join(", plus ");
+  const gain = describeGain(avoids);
+  if (extraMinutes > 0) return `${extraMinutes} min longer, ${gain ?? NO_GAIN}`;
+  if (gain) return `No slower, ${gain}`;
+  return label === "Clear" ? "No detour needed" : `No detour, ${NO_GAIN}`;
+}
 
-  if (extraMinutes > 0) return `${extraMinutes} min longer, avoids ${avoided || "nothing extra"}`;
-  if (avoided !== "") return `No slower, avoids ${avoided}`;
-  return label === "Clear" ? "No detour needed" : "No detour, avoids nothing extra";
+function describeGain({
+  ownZones,
+  precincts,
+  hazardIds,
+  shareOfExposure,
+}: Route["avoids"]): string | null {
+  const places = [...ownZones, ...precincts];
+  const avoided = [
+    ...(places.length > 0 ? [listOf(places, MOST_NAMES)] : []),
+    ...(hazardIds.length > 0 ? [countOf(hazardIds.length, "reported hazard")] : []),
+  ];
+  if (avoided.length > 0) return `avoids ${avoided.join(", plus ")}`;
+  const percent = Math.round(100 * shareOfExposure);
+  return percent >= NOTICEABLE_PERCENT ? `${percent}% less exposure to risk zones` : null;
 }
 
 export function describeCrossings({ label, crossings, hazards }: Route): string {

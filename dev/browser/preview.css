@@ -13,6 +13,7 @@ body {
 input,
 textarea {
   outline: none;
+  text-overflow: ellipsis;
 }
 
 /* A phone's switch has a white thumb on a full-height track; react-native-web's is teal. */

@@ -32,7 +32,7 @@ export function routeThrough(spots, extra: Partial<Route> = {}): Route {
     metresByLevel: { 1: 0, 2: 0, 3: 0 },
     crossings: [],
     hazards: [],
-    avoids: { precincts: [], hazards: 0, hazardIds: [], extraS: 0 },
+    avoids: { ownZones: [], precincts: [], hazardIds: [], shareOfExposure: 0, extraS: 0 },
     notices: [],
     stretches: [],
     ...extra,

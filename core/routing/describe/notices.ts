@@ -1,4 +1,5 @@
 import { hasFlag, isFreeway, labelOf } from "../../graph/roadGraph";
+import { formatDistance, listOf } from "../../wording";
 import { highRiskFreewayM } from "../choice/whatIf";
 import { HIGH_RISK } from "../costs/risk";
 import { totalLengthM, type Leg } from "../leg";
@@ -32,7 +33,7 @@ export function precinctsOn({ graph, levels }: Trip, legs: Leg[]): string[] {
 function ownZoneText({ zones }: Trip, legs: Leg[]): string | null {
   const names = zones.crossedBy(legs).map(({ name }) => name);
   if (names.length === 0) return null;
-  return `This trip can't stay out of your ${names.length === 1 ? "zone" : "zones"} ${listed(names)}.`;
+  return `This trip can't stay out of your ${names.length === 1 ? "zone" : "zones"} ${listOf(names)}.`;
 }
 
 function incidentText({ reports }: Trip, legs: Leg[]): string | null {
@@ -44,17 +45,17 @@ function incidentText({ reports }: Trip, legs: Leg[]): string | null {
 function highRiskText(trip: Trip, streets: Leg[]): string | null {
   const legs = streets.filter(({ arc }) => levelOf(trip, arc) === HIGH_RISK);
   if (legs.length === 0) return null;
-  return `${distanceText(totalLengthM(legs))} on streets in high-risk zones: ${listed(precinctsOn(trip, legs))}.`;
+  return `${formatDistance(totalLengthM(legs))} on streets in high-risk zones: ${listOf(precinctsOn(trip, legs))}.`;
 }
 
 function freewayText(metres: number): string | null {
-  return metres > 0 ? `${distanceText(metres)} of freeway in high-risk zones.` : null;
+  return metres > 0 ? `${formatDistance(metres)} of freeway in high-risk zones.` : null;
 }
 
 function moreStreetsText(streets: Leg[], plainStreets: Leg[]): string | null {
   const extraM = totalLengthM(streets) - totalLengthM(plainStreets);
   if (extraM < MIN_EXTRA_STREETS_M) return null;
-  return `${distanceText(extraM)} more on streets in risk zones than the quickest way.`;
+  return `${formatDistance(extraM)} more on streets in risk zones than the quickest way.`;
 }
 
 function tollText({ graph }: Trip, legs: Leg[]): string | null {
@@ -66,14 +67,4 @@ function tollText({ graph }: Trip, legs: Leg[]): string | null {
 
 function streetsInZones(trip: Trip, legs: Leg[]): Leg[] {
   return legs.filter(({ arc }) => levelOf(trip, arc) > 0 && !isFreeway(trip.graph, arc));
-}
-
-function distanceText(metres: number): string {
-  return metres < 950 ? `${Math.ceil(metres / 10) * 10} m` : `${(metres / 1000).toFixed(1)} km`;
-}
-
-function listed(names: string[]): string {
-  return names.length === 1
-    ? names[0]
-    : `${names.slice(0, -1).join(", ")} and ${names[names.length - 1]}`;
 }

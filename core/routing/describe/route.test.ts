@@ -6,6 +6,7 @@ const ways = mainRoadAndLoop();
 test("it names what it avoids and the time that costs", () => {
   const [safer, quicker] = planAcross({ ways, precincts: onMainRoad(2) }).routes;
   expect(safer.avoids).toMatchObject({
+    shareOfExposure: 1,
     precincts: ["Midtown"],
     extraS: safer.durationS - quicker.durationS,
   });

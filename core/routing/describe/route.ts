@@ -17,6 +17,7 @@ export function describeRoutes(
   isFallback: boolean,
 ): Route[] {
   const plainPrecincts = precinctsOn(trip, plain.legs);
+  const plainZones = trip.zones.crossedBy(plain.legs);
   const meetsReports = trip.reports.crossedBy(plain.legs).length > 0;
   const plainHazards = meetsReports ? hazardsAlong(trip, traceCourse(trip.graph, plain)) : [];
   const mainRoads = mainRoadsOf(
@@ -25,10 +26,11 @@ export function describeRoutes(
   );
 
   return candidates.map((candidate, rank) => {
-    const { legs, durationS, cost } = candidate;
+    const { legs, durationS, exposure, cost } = candidate;
     const course = traceCourse(trip.graph, candidate);
     const crossings = zoneCrossings(trip, course);
     const hazards = hazardsAlong(trip, course);
+    const ownZones = plainZones.length > 0 ? trip.zones.crossedBy(legs) : [];
     const hazardIds = plainHazards
       .map(({ id }) => id)
       .filter((id) => !hazards.some((hazard) => hazard.id === id))
@@ -45,11 +47,12 @@ export function describeRoutes(
       crossings,
       hazards,
       avoids: {
+        ownZones: plainZones.filter((zone) => !ownZones.includes(zone)).map(({ name }) => name),
         precincts: plainPrecincts.filter(
           (name) => !crossings.some(({ stationArea }) => stationArea === name),
         ),
-        hazards: hazardIds.length,
         hazardIds,
+        shareOfExposure: plain.exposure > exposure ? 1 - exposure / plain.exposure : 0,
         extraS: Math.max(0, durationS - plain.durationS),
       },
       notices: noticesFor(trip, legs, plain.legs),
