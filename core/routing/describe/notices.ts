@@ -45,17 +45,17 @@ function incidentText({ reports }: Trip, legs: Leg[]): string | null {
 function highRiskText(trip: Trip, streets: Leg[]): string | null {
   const legs = streets.filter(({ arc }) => levelOf(trip, arc) === HIGH_RISK);
   if (legs.length === 0) return null;
-  return `${formatDistance(totalLengthM(legs))} on streets in high-risk zones: ${listOf(precinctsOn(trip, legs))}.`;
+  return `${roundedUp(totalLengthM(legs))} on streets in high-risk zones: ${listOf(precinctsOn(trip, legs))}.`;
 }
 
 function freewayText(metres: number): string | null {
-  return metres > 0 ? `${formatDistance(metres)} of freeway in high-risk zones.` : null;
+  return metres > 0 ? `${roundedUp(metres)} of freeway in high-risk zones.` : null;
 }
 
 function moreStreetsText(streets: Leg[], plainStreets: Leg[]): string | null {
   const extraM = totalLengthM(streets) - totalLengthM(plainStreets);
   if (extraM < MIN_EXTRA_STREETS_M) return null;
-  return `${formatDistance(extraM)} more on streets in risk zones than the quickest way.`;
+  return `${roundedUp(extraM)} more on streets in risk zones than the quickest way.`;
 }
 
 function tollText({ graph }: Trip, legs: Leg[]): string | null {
@@ -67,4 +67,9 @@ function tollText({ graph }: Trip, legs: Leg[]): string | null {
 
 function streetsInZones(trip: Trip, legs: Leg[]): Leg[] {
   return legs.filter(({ arc }) => levelOf(trip, arc) > 0 && !isFreeway(trip.graph, arc));
+}
+
+/** A notice never understates. */
+function roundedUp(metres: number): string {
+  return formatDistance(Math.ceil(metres / 10) * 10);
 }
