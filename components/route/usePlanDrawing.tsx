@@ -2,6 +2,8 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { destinationPin, originPin, otherLines, routeLines } from "@/components/map/routeDrawing";
 import { Text } from "@/components/ui/Text";
+import { centreOf } from "@/core/geo/bounds";
+import { shapeBounds } from "@/core/geo/shapes";
 import { labelPoints } from "@/core/trip/labelPoints";
 import type { PlannedRoutes } from "@/hooks/route/useRouteOptions";
 import { useColors } from "@/hooks/useColors";
@@ -9,30 +11,35 @@ import { formatDuration } from "@/lib/format";
 import { RADIUS } from "@/lib/theme";
 import type { MapLine, MapPin } from "@/providers/map";
 import { useTripStore } from "@/store/tripStore";
+import { useZoneStore } from "@/store/zoneStore";
 
 interface Drawing {
   lines: MapLine[];
   pins: MapPin[];
 }
 
-/** Every candidate with its time, and the chosen one on top. */
+/** The chosen route, over the others with their times. */
 export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> = {}): Drawing {
   const colors = useColors();
   const hasTypedOrigin = useTripStore((trip) => trip.origin !== null);
+  const zones = useZoneStore((state) => state.zones);
   return useMemo(() => {
     if (!plan || !chosen) return { lines: [], pins: [] };
     const others = plan.routes.filter((route) => route !== chosen);
-    const spots = labelPoints(plan.routes.map((route) => route.line));
+    const steering = zones.filter(({ id }) =>
+      plan.zoneEffect?.zones.some((zone) => zone.id === id),
+    );
+    const zoneCentres = steering.map(({ shape }) => centreOf(shapeBounds(shape)));
+    const spots = labelPoints(
+      [...others, chosen].map((route) => route.line),
+      zoneCentres,
+    );
 
-    const timePins = plan.routes.map((route, index): MapPin => {
+    const timePins = others.map((route, index): MapPin => {
       const time = formatDuration(route.durationS);
-      return {
-        id: `route-${index}-${time}-${route === chosen}`,
-        at: spots[index],
-        label: `Route ${index + 1}, ${time}`,
-        face: <TimeBubble time={time} isChosen={route === chosen} />,
-        onTap: () => choose?.(route),
-      };
+      const label = `Route ${plan.routes.indexOf(route) + 1}, ${time}`;
+      const face = <TimeBubble time={time} />;
+      return { id: label, at: spots[index], label, face, onTap: () => choose?.(route) };
     });
 
     return {
@@ -41,28 +48,21 @@ export function usePlanDrawing({ plan, chosen, choose }: Partial<PlannedRoutes> 
         ...routeLines(chosen, colors),
       ],
       pins: [
-        ...(others.length > 0 ? timePins.reverse() : []),
+        ...timePins,
         ...(hasTypedOrigin ? [originPin(chosen.line[0])] : []),
         destinationPin(chosen.line[chosen.line.length - 1]),
       ],
     };
-  }, [plan, chosen, choose, hasTypedOrigin, colors]);
+  }, [plan, chosen, choose, hasTypedOrigin, zones, colors]);
 }
 
-function TimeBubble({ time, isChosen }: { time: string; isChosen: boolean }): ReactElement {
+function TimeBubble({ time }: { time: string }): ReactElement {
   const colors = useColors();
-  const look = isChosen
-    ? { backgroundColor: colors.accent, borderColor: colors.routeCasing }
-    : { backgroundColor: colors.card, borderColor: colors.outline };
+  const look = { backgroundColor: colors.card, borderColor: colors.outline };
   return (
     <View collapsable={false} style={styles.target}>
       <View style={[styles.bubble, look]}>
-        <Text
-          variant="captionStrong"
-          ink={isChosen ? "onTone" : "text"}
-          numberOfLines={1}
-          allowFontScaling={false}
-        >
+        <Text variant="captionStrong" numberOfLines={1} allowFontScaling={false}>
           {time}
         </Text>
       </View>

@@ -32,7 +32,7 @@ export function Banner({
         <Text variant="captionStrong">{title}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </View>
-      {action && <Button {...action} kind="plain" size="small" />}
+      {action && <Button {...action} kind="plain" size="small" style={styles.action} />}
       {onDismiss && <IconButton label="Dismiss" icon="close" kind="filled" onPress={onDismiss} />}
     </Card>
   );
@@ -52,5 +52,6 @@ export function ErrorBanner({ error, onRetry }: ErrorProps): ReactElement | null
 
 const styles = StyleSheet.create({
   banner: { flexDirection: "row", alignItems: "center", paddingLeft: 14, paddingRight: 4 },
+  action: { maxWidth: 108 },
   words: { flex: 1, paddingHorizontal: 10, paddingVertical: 12 },
 });

@@ -4,12 +4,12 @@ import type { LngLat } from "../geo/types";
 const MOST_SPOTS = 40;
 
 /** A spot for each line's label: on road that it doesn't share, and far from the ends and each other. */
-export function labelPoints(lines: LngLat[][]): LngLat[] {
+export function labelPoints(lines: LngLat[][], keepClearOf: LngLat[] = []): LngLat[] {
   const ends = [lines[0][0], lines[0][lines[0].length - 1]];
   const labels: LngLat[] = [];
   for (const line of lines) {
     const others = lines.filter((other) => other !== line);
-    labels.push(farthestFrom([...ends, ...labels], ownSpots(line, others)));
+    labels.push(farthestFrom([...ends, ...keepClearOf, ...labels], ownSpots(line, others)));
   }
   return labels;
 }

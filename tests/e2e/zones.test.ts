@@ -86,7 +86,9 @@ test("after a lapse a zone is read-only and still steers, unless ignored for the
   await capture(page, "zones-lapsed");
 
   await openTab(page, "Map");
+  await capture(page, "routes-own-zone");
   await button(page, "Ignore for this trip").tap();
+  await capture(page, "routes-own-zone-ignored");
   await expect(effect(page)).toBeHidden();
   expect(await chosenLine(page)).toEqual(line);
 
