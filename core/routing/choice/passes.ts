@@ -55,8 +55,9 @@ export function findPass(trip: Trip, search: Search, zones: readonly ZoneToAvoid
 export function noRouteRefusal({ graph, reports }: Trip, search: Search): Refusal {
   const forced = search({ ...PLAIN_RULES, caution: "fewestClosures" });
   const closures = reports.crossedBy(forced?.legs ?? []).filter(({ kind }) => kind === "closure");
-  if (closures.length === 0)
+  if (closures.length === 0) {
     return new Refusal("noRoute", "There is no way by road between these places.");
+  }
   const names = closures.flatMap(({ report }) =>
     closedSpots(graph, report)
       .slice(0, 1)

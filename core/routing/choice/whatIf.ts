@@ -31,8 +31,9 @@ export function findFreewayOffer(
   rules: Rules,
   { quickest, plain }: Record<"quickest" | "plain", Candidate>,
 ): Plan["freewayOffer"] {
-  if (rules.stayOnFreeways || quickest.durationS - plain.durationS < MIN_FREEWAY_SAVING_S)
+  if (rules.stayOnFreeways || quickest.durationS - plain.durationS < MIN_FREEWAY_SAVING_S) {
     return null;
+  }
   const open = search({ ...rules, stayOnFreeways: true }) ?? quickest;
   const savedS = quickest.durationS - open.durationS;
   const highRiskM = highRiskFreewayM(trip, open.legs);

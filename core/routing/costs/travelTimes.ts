@@ -31,8 +31,9 @@ export class TravelTimes {
   /** The time for a piece of the arc's stretch, given its free-flow time and length. */
   pieceS(arc: number, tenths: number, lengthM: number): number {
     const liveKmh = this.liveKmhOn(arc);
-    if (liveKmh === undefined)
+    if (liveKmh === undefined) {
       return tenths * TENTH * this.slowdownByClass[this.graph.edgeClass[arc >> 1]];
+    }
     return Math.max(tenths * TENTH, (lengthM * 3.6) / Math.max(MIN_LIVE_KMH, liveKmh));
   }
 

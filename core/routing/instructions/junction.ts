@@ -86,8 +86,9 @@ function exitOf(graph: RoadGraph, from: number, arc: number): Exit {
 function straightestRival(graph: RoadGraph, from: number, taken: Exit): Exit | null {
   let rival: Exit | null = null;
   for (const arc of arcsAfter(graph, from)) {
-    if (arc === taken.arc || arc === (from ^ 1) || !couldBeMistaken(graph, from, taken, arc))
+    if (arc === taken.arc || arc === (from ^ 1) || !couldBeMistaken(graph, from, taken, arc)) {
       continue;
+    }
     const exit = exitOf(graph, from, arc);
     if (!rival || exit.sizeDeg < rival.sizeDeg) rival = exit;
   }

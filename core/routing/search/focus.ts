@@ -49,14 +49,16 @@ export class Focus {
   addObstacles(zones: readonly ZoneToAvoid[], reports: ReportArea[]): boolean {
     const before = this.marked.size;
     for (const { shape } of zones) this.markShape(shape, LEAST_REACH_AT.zone);
-    for (const { shape } of reports.filter(blocksRoad))
+    for (const { shape } of reports.filter(blocksRoad)) {
       this.markShape(shape, LEAST_REACH_AT.roadblock);
+    }
     return this.marked.size > before;
   }
 
   addNeighbourhoods({ origin, destination }: Trip): void {
-    for (const { at } of [origin, destination])
+    for (const { at } of [origin, destination]) {
       markBounds(this.cellsAway, boundsAround(at, NEIGHBOURHOOD_M), END_RADIUS_CELLS);
+    }
   }
 
   addPath(graph: RoadGraph, legs: Leg[]): void {

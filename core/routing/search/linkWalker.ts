@@ -45,8 +45,9 @@ export class LinkWalker {
     const link = links.addLink(firstArc);
     for (let arc = firstArc, steps = 1; ; steps++) {
       this.addPiece(link, arc, graph.arcTenths[arc], graph.edgeLengthM[arc >> 1]);
-      if (this.trip.reports.touches(arc))
+      if (this.trip.reports.touches(arc)) {
         tallyReports(this.trip, links, link, wholeLeg(graph, arc));
+      }
       const reached = this.skipRun(arc);
       if (reached !== arc) this.addPiece(link, arc, graph.runTenths[arc], graph.runLengthM[arc]);
       links.lastArc[link] = reached;

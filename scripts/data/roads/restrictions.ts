@@ -27,8 +27,9 @@ export function findBannedTurns(
   function approaches(run: number[], restriction: Restriction): number[][] {
     const { viaNode, viaWays } = restriction;
     const last = run[run.length - 1];
-    if (viaNode !== undefined)
+    if (viaNode !== undefined) {
       return edges[last >> 1].osmEnds[last & 1 ? 0 : 1] === viaNode ? [run] : [];
+    }
     const longer = arcsAfter(graph, last)
       .filter((arc) => viaWays.includes(wayOf(arc)) && !run.some((used) => used >> 1 === arc >> 1))
       .flatMap((arc) => approaches([...run, arc], restriction));
