@@ -19,7 +19,9 @@ jest.mock("expo-speech", () => ({
     })),
 }));
 
-const settled = () => new Promise(setImmediate);
+jest.useFakeTimers();
+
+const settled = () => jest.advanceTimersByTimeAsync(0);
 
 /** Gives the options of each utterance. */
 async function say(...sentences) {
@@ -28,7 +30,10 @@ async function say(...sentences) {
   return speak.mock.calls.map(([, options]) => options);
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+});
 
 test("it speaks in a South African voice that needs no connection", async () => {
   expect(await say("Turn left.")).toMatchObject([{ language: "en-ZA", voice: "en-ZA-local" }]);
@@ -51,4 +56,10 @@ test("music comes back up only after the last sentence", async () => {
   last.onDone();
   await settled();
   expect(mockPlayer.pause).toHaveBeenCalledTimes(1);
+});
+
+test("a speech engine that never answers is given up on", async () => {
+  const failure = phoneSpeech.say("Turn left.").catch((error) => error.reason);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await failure).toBe("timedOut");
 });
