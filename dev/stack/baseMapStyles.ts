@@ -2,6 +2,7 @@ import { FONTS } from "@/lib/theme";
 import { layers, type Flavor } from "@protomaps/basemaps";
 import type { Feature, Geometry } from "geojson";
 import type {
+  ExpressionSpecification,
   GeoJSONSourceSpecification,
   LayerSpecification,
   StyleSpecification,
@@ -60,15 +61,15 @@ export function sampleStyle(flavor: Flavor): StyleSpecification {
         type: "line",
         source: "roads",
         paint: {
-          "line-color": flavor.major,
+          "line-color": flavor.highway,
           "line-width": [
-            "match",
-            ["get", "highway"],
-            "motorway",
-            5,
-            ["primary", "secondary"],
-            3,
-            1,
+            "interpolate",
+            ["exponential", 1.6],
+            ["zoom"],
+            10,
+            widths(0.5),
+            17,
+            widths(7),
           ],
         },
       },
@@ -89,6 +90,18 @@ export function sampleStyle(flavor: Flavor): StyleSpecification {
       },
     ],
   };
+}
+
+function widths(street: number): ExpressionSpecification {
+  return [
+    "match",
+    ["get", "highway"],
+    "motorway",
+    5 * street,
+    ["primary", "secondary"],
+    2.5 * street,
+    street,
+  ];
 }
 
 function feature(geometry: Geometry, properties: object): Feature {
