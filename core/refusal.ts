@@ -24,6 +24,11 @@ export function isRefusal(error: unknown, ...reasons: RefusalReason[]): boolean 
   return error instanceof Refusal && reasons.includes(error.reason);
 }
 
+/** The server gave no answer, so the same request may work later. */
+export function isUnreachable(error: unknown): boolean {
+  return isRefusal(error, "unavailable", "timedOut");
+}
+
 export function timeOut(): never {
   throw new Refusal("timedOut", "That took too long. Please try again.");
 }

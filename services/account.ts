@@ -5,6 +5,7 @@ import { deleteAccount } from "@/core/api/account";
 import { submitReceipt, type ReceiptRequest } from "@/core/api/billing";
 import { fromDocument, type CollectionName } from "@/core/documents";
 import type { Refusal } from "@/core/refusal";
+import { stopAll } from "@/lib/stopAll";
 import { refuse, toRefusal, type Backend, type Unsubscribe } from "./backend";
 
 interface AccountListener {
@@ -68,7 +69,7 @@ function watchAccount(backend: Backend, userId: string, listener: AccountListene
     follow<Profile>("users", (value) => (profile = value)),
     follow<Entitlement>("entitlements", (value) => (entitlement = value)),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }
 
 function toAccount(profile: Profile, role: Role, entitlement: Entitlement | null): Account {

@@ -16,6 +16,7 @@ import type { Bounds, LngLat } from "@/core/geo/types";
 import { Refusal } from "@/core/refusal";
 import { cellsAlong, cellsIn, MOST_CELLS_A_QUERY } from "@/core/reports/cells";
 import type { Report, Vote } from "@/core/reports/types";
+import { stopAll } from "@/lib/stopAll";
 import { toRefusal, type Backend, type Unsubscribe } from "./backend";
 
 export interface ReportListener {
@@ -117,7 +118,7 @@ function watchCells(
       error: (error) => listener.onError(toRefusal(error)),
     });
   });
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }
 
 async function readInvolvement(

@@ -1,7 +1,8 @@
-import { isRefusal, messageFor } from "@/core/refusal";
+import { isUnreachable, messageFor } from "@/core/refusal";
 import { firstExpiry } from "@/core/reports/lifetime";
 import { MINUTE_MS, SECOND_MS } from "@/core/time";
 import { filingToast } from "@/lib/filingWords";
+import { stopAll } from "@/lib/stopAll";
 import type { Unsubscribe } from "@/services/backend";
 import type { ReportService } from "@/services/reports";
 import { currentAccount } from "@/store/accountStore";
@@ -40,7 +41,7 @@ export function startSendingQueue(sender: Sender): Unsubscribe {
   void tryNow();
   return () => {
     clearInterval(timer);
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }
 
@@ -52,7 +53,7 @@ async function sendQueue(sender: Sender): Promise<void> {
       await unqueueReport(next.id);
       showToast(filingToast(outcome));
     } catch (error) {
-      if (isRefusal(error, "unavailable", "timedOut")) return;
+      if (isUnreachable(error)) return;
       keepRefused(next, messageFor(error));
     }
   }

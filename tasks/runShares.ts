@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { SECOND_MS } from "@/core/time";
+import { stopAll } from "@/lib/stopAll";
 import type { Services } from "@/providers/services";
 import type { Unsubscribe } from "@/services/backend";
 import type { LocationService } from "@/services/location";
@@ -104,5 +105,5 @@ function every(intervalMs: number, work: () => void): Unsubscribe {
 }
 
 function all(subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => stopAll(subscriptions);
 }

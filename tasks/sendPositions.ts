@@ -1,8 +1,9 @@
 import { AppState } from "react-native";
 import { toShareUpdate } from "@/core/api/sharing";
 import type { Fix } from "@/core/geo/types";
-import { isRefusal } from "@/core/refusal";
+import { isUnreachable } from "@/core/refusal";
 import { endOfShare, isNews, SEND_EVERY_MS, type Whereabouts } from "@/core/sharing/rules";
+import { stopAll } from "@/lib/stopAll";
 import type { Unsubscribe } from "@/services/backend";
 import type { SharingService } from "@/services/sharing";
 import { currentJourney, useDriveStore, type Journey } from "@/store/driveStore";
@@ -21,7 +22,7 @@ export function endShare(id: string): void {
 
 /** A lost connection needs no telling, since whatever failed is tried again. */
 export function showUnlessOffline(error: unknown): void {
-  if (!isRefusal(error, "unavailable", "timedOut")) showError(error);
+  if (!isUnreachable(error)) showError(error);
 }
 
 /** Feeds one share. Fixes drive it, because timers and renders stop on a locked phone. */
@@ -63,5 +64,5 @@ export function sendPositions(sharing: SharingService, id: string): Unsubscribe 
     onEachFix(onFix),
     useDriveStore.subscribe(checkArrival),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => stopAll(subscriptions);
 }

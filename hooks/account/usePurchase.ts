@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ProductId } from "@/core/account/plans";
 import type { Receipt } from "@/core/api/billing";
-import { isRefusal, Refusal } from "@/core/refusal";
+import { isRefusal, isUnreachable, Refusal } from "@/core/refusal";
 import { useServices, type Services } from "@/providers/services";
 import { setEntitlement } from "@/store/accountStore";
 
@@ -41,7 +41,7 @@ async function buy(services: Services, productId: ProductId): Promise<PurchaseOu
   try {
     return await redeem(services, result.receipt, { isRestore: false });
   } catch (cause) {
-    if (!isRefusal(cause, "unavailable", "timedOut")) throw cause;
+    if (!isUnreachable(cause)) throw cause;
     const message = "You've paid, but Ompad couldn't confirm it yet. Tap Restore purchases.";
     throw new Refusal("unavailable", message, { cause });
   }

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { isRefusal } from "@/core/refusal";
+import { isUnreachable } from "@/core/refusal";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/providers/services";
 import { useAccount } from "./useAccount";
@@ -20,8 +20,7 @@ export function useReceiptSync(): void {
   const { refetch } = useQuery({
     queryKey: ["receipt", user?.id, membership === "lapsed"],
     enabled: isEnabled,
-    retry: (failures, error) =>
-      failures < MOST_RETRIES && isRefusal(error, "unavailable", "timedOut"),
+    retry: (failures, error) => failures < MOST_RETRIES && isUnreachable(error),
     async queryFn() {
       const receipt = await billing.currentEntitlement();
       return receipt && account.submitReceipt({ receipt, isRestore: false });

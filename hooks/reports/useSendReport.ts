@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { notificationAsync } from "expo-haptics";
 import type { NewReport } from "@/core/api/reports";
-import { isRefusal, Refusal } from "@/core/refusal";
+import { isUnreachable, Refusal } from "@/core/refusal";
 import { checkPlace } from "@/core/reports/filing";
 import type { SendOutcome } from "@/lib/filingWords";
 import { useServices } from "@/providers/services";
@@ -32,7 +32,7 @@ async function sendOrQueue(service: ReportService, draft: Draft): Promise<SendOu
     try {
       return (await service.file(report, authorId)).outcome;
     } catch (error) {
-      if (!isRefusal(error, "unavailable", "timedOut")) throw error;
+      if (!isUnreachable(error)) throw error;
     }
   }
   await queueReport(report, authorId);

@@ -1,4 +1,4 @@
-import { isRefusal } from "@/core/refusal";
+import { isUnreachable } from "@/core/refusal";
 import type { Message } from "@/lib/message";
 import { retryRiskSync, useRiskStore, useRiskSyncStore } from "@/store/riskStore";
 
@@ -22,5 +22,5 @@ export function useRiskZonesMessage(): Message | null {
   if (!error) return null;
   if (!hasZones) return NOT_LOADED;
   // Zones change a few times a year, so a patchy connection is no reason to doubt the saved ones.
-  return isRefusal(error, "unavailable", "timedOut") ? null : NOT_UPDATED;
+  return isUnreachable(error) ? null : NOT_UPDATED;
 }

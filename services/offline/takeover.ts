@@ -1,4 +1,4 @@
-import { isRefusal } from "@/core/refusal";
+import { isUnreachable } from "@/core/refusal";
 import { withinTime } from "@/lib/withinTime";
 import { useConnectionStore } from "@/store/connectionStore";
 import { readyPack, usePackStore } from "@/store/packStore";
@@ -43,7 +43,7 @@ export async function askServer<Answer>(
     setOutOfReach(false);
     return answer;
   } catch (error) {
-    if (isRefusal(error, "unavailable", "timedOut")) return NO_ANSWER;
+    if (isUnreachable(error)) return NO_ANSWER;
     setOutOfReach(false);
     throw error;
   }

@@ -1,6 +1,7 @@
 import { isRefusal } from "@/core/refusal";
 import type { Route } from "@/core/routing/types";
 import { SECOND_MS } from "@/core/time";
+import { stopAll } from "@/lib/stopAll";
 import type { AlertService } from "@/services/alerts";
 import type { Unsubscribe } from "@/services/backend";
 import { currentAccount } from "@/store/accountStore";
@@ -43,7 +44,7 @@ export function syncActiveRoute(alerts: AlertService): Unsubscribe {
     useConnectionStore.subscribe(sync),
     onEachFix(sync),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }
 
 function routeToHold(): Route | null {

@@ -1,7 +1,7 @@
 import { findDetour, isStillOpen } from "@/core/guidance/detour";
 import { newBlockages } from "@/core/guidance/hazards";
 import type { PlanRoute } from "@/core/guidance/reroute";
-import { isRefusal } from "@/core/refusal";
+import { isUnreachable } from "@/core/refusal";
 import type { RouteHazard } from "@/core/routing/types";
 import { SECOND_MS } from "@/core/time";
 import type { Unsubscribe } from "@/services/backend";
@@ -25,7 +25,7 @@ export function offerDetours(plan: PlanRoute): Unsubscribe {
       changeDrive({ detour });
     } catch (error) {
       askAfterMs = guidance.motion.timeMs + RETRY_AFTER_MS;
-      if (isRefusal(error, "unavailable", "timedOut")) return;
+      if (isUnreachable(error)) return;
       handledIds.add(hazard.id);
       showError(error);
     }

@@ -1,6 +1,7 @@
 import type { PlanRoute } from "@/core/guidance/reroute";
 import type { Route } from "@/core/routing/types";
 import type { Mark } from "@/core/traffic/sampler";
+import { stopAll } from "@/lib/stopAll";
 import type { Services } from "@/providers/services";
 import type { Unsubscribe } from "@/services/backend";
 import { useAccountStore } from "@/store/accountStore";
@@ -29,11 +30,11 @@ export function runDrive(means: Means): Unsubscribe {
     }),
     onGuidance((active) => {
       if (!hasArrived(active)) return;
-      stopAll(untilArrival);
+      stopOnce(untilArrival);
       recordDrive();
     }),
   ];
-  return () => [untilArrival, untilClosed].forEach(stopAll);
+  return () => [untilArrival, untilClosed].forEach(stopOnce);
 }
 
 function workUntilArrival({ location, reports, planRoute, shareSpeed }: Means): Unsubscribe[] {
@@ -51,6 +52,6 @@ function workUntilArrival({ location, reports, planRoute, shareSpeed }: Means): 
   ];
 }
 
-function stopAll(stops: Unsubscribe[]): void {
-  for (const stop of stops.splice(0)) stop();
+function stopOnce(stops: Unsubscribe[]): void {
+  stopAll(stops.splice(0));
 }

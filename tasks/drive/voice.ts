@@ -1,4 +1,5 @@
 import { narrate, NOTHING_SAID } from "@/core/voice/narration";
+import { stopAll } from "@/lib/stopAll";
 import type { Unsubscribe } from "@/services/backend";
 import type { SpeechService } from "@/services/speech";
 import { currentAccount, useAccountStore } from "@/store/accountStore";
@@ -35,5 +36,5 @@ export function speakGuidance(speech: SpeechService): Unsubscribe {
   }
 
   const stops = [onGuidance(speak), useAccountStore.subscribe(speak), hush];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }

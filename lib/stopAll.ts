@@ -1,0 +1,3 @@
+export function stopAll(stops: readonly (() => void)[]): void {
+  for (const stop of stops) stop();
+}
